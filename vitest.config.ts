@@ -1,0 +1,9 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['packages/**/*.test.ts', 'apps/{cli,bench}/**/*.test.ts'],
+    env: { SUNNY_OFFLINE: '1' },
+    testTimeout: 60_000,
+  },
+});
