@@ -1,0 +1,113 @@
+// Expo transpiles only this file; tsx lets it import the TypeScript around it.
+import 'tsx/cjs';
+import { readSettings } from '@sunny/settings';
+import { WIDGET_NAME, wording } from '@sunny/widget';
+import type { ExpoConfig } from 'expo/config';
+import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
+import { version } from './package.json';
+import { readStoreSettings } from './plugins/readStoreSettings';
+
+const { bundleId, appleTeamId, buildNumber, easProjectId } = readStoreSettings(process.env);
+
+/** The widget's Swift derives the same name from its own bundle id. */
+const appGroup = `group.${bundleId}`;
+
+const LOCATION_REASON = {
+  en: 'Your location is used to find the nearest terraces in the sun. It stays on your phone.',
+  nl: 'Je locatie wordt gebruikt om de dichtstbijzijnde terrassen in de zon te vinden. Hij blijft op je telefoon.',
+};
+
+const androidWidgets: WithAndroidWidgetsParams = {
+  widgets: [
+    {
+      name: WIDGET_NAME,
+      label: wording.en.title,
+      description: wording.en.description,
+      minWidth: '110dp',
+      minHeight: '110dp',
+      targetCellWidth: 2,
+      targetCellHeight: 2,
+      resizeMode: 'horizontal|vertical',
+      // The shortest period that Android allows.
+      updatePeriodMillis: 30 * 60_000,
+    },
+  ],
+};
+
+export default {
+  name: 'Sunny Terraces',
+  slug: 'sunny-terraces',
+  version,
+  scheme: 'sunnyterraces',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: {
+    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASON.en } },
+    nl: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASON.nl } },
+  },
+  extra: {
+    settings: readSettings(process.env).app,
+    appGroup,
+    ...(easProjectId && { eas: { projectId: easProjectId } }),
+  },
+  web: { favicon: './assets/favicon.png' },
+  ios: {
+    bundleIdentifier: bundleId,
+    appleTeamId,
+    buildNumber: String(buildNumber),
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.security.application-groups': [appGroup] },
+    infoPlist: {
+      NSLocationWhenInUseUsageDescription: LOCATION_REASON.en,
+      LSApplicationQueriesSchemes: ['maps'],
+    },
+    // CocoaPods adds what React Native and the other pods declare.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // The app's own defaults, and those of its App Group.
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
+  },
+  android: {
+    package: bundleId,
+    versionCode: buildNumber,
+    allowBackup: false,
+    // The back button then goes through BackHandler, which React Navigation listens to.
+    predictiveBackGestureEnabled: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#FFC21A',
+    },
+    permissions: ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'],
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+      'ACCESS_WIFI_STATE',
+      'FOREGROUND_SERVICE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  plugins: [
+    ['expo-localization', { supportedLocales: ['en', 'nl'] }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 180,
+        backgroundColor: '#FBF8F2',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#12151F' },
+      },
+    ],
+    ['react-native-android-widget', androidWidgets],
+  ],
+} satisfies ExpoConfig;
