@@ -1,0 +1,59 @@
+const shared = {
+  sun: '#FFC21A',
+  onSun: '#1C2130',
+  shade: '#8791A5',
+  night: '#3B4256',
+  onNight: '#F4F2EC',
+  position: '#2F6BEB',
+};
+
+export const lightColors = {
+  ...shared,
+  sunText: '#8A5A00',
+  sunEdge: '#8A5A00',
+  sunWash: '#FFF0C2',
+  shadeWash: '#DDE1E9',
+  sky: '#E7F3F9',
+  page: '#FBF8F2',
+  card: '#FFFFFF',
+  /** The ground of a control on a card. */
+  well: '#F1EEE6',
+  /** The chosen part of a control that sits in a well. */
+  raised: '#FFFFFF',
+  line: '#E6E2D8',
+  text: '#1C2130',
+  quietText: '#5B6275',
+  warning: '#A8321E',
+  onWarning: '#FFFFFF',
+};
+
+export type Colors = Record<keyof typeof lightColors, string>;
+
+export const darkColors: Colors = {
+  ...shared,
+  sunText: '#FFD566',
+  sunEdge: '#FFD566',
+  sunWash: '#3D3316',
+  shadeWash: '#2F3648',
+  sky: '#1A2B3F',
+  page: '#12151F',
+  card: '#1E2331',
+  well: '#12151F',
+  raised: '#3B4256',
+  line: '#2F3648',
+  text: '#F4F2EC',
+  quietText: '#A9B0C2',
+  warning: '#FFA08F',
+  onWarning: '#12151F',
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+export const radius = { sm: 10, card: 20, pill: 999 } as const;
+
+/** The least side of anything that can be tapped, in points. */
+export const TOUCH_SIZE = 44;
+
+export const shadow = {
+  card: '0 1px 6px rgba(28, 33, 48, 0.07)',
+  floating: '0 2px 10px rgba(18, 21, 31, 0.18)',
+} as const;
