@@ -1,0 +1,25 @@
+export {
+  addDays,
+  instantOf,
+  isDateKey,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  offsetMinutesAt,
+  wallClock,
+  weekdayOf,
+  type DateKey,
+} from './amsterdamTime';
+export { formatClock, formatDuration, formatTime } from './formatTime';
+export { BIN_WIDTH_DEG, HORIZON_BINS, horizonAt } from './horizon';
+export { daylight, nextSun, shadeIntervals, sunIntervals, type SunInterval } from './intervals';
+export {
+  daySpan,
+  firstSampleWhere,
+  floorToSample,
+  restOfDay,
+  SAMPLE_MINUTES,
+  SAMPLE_MS,
+  type Span,
+} from './samples';
+export { sunPosition, type LatLon, type SunPosition } from './sunPosition';
+export { isSunUp, stateUntil, sunStateAt, type Site, type SunState } from './sunState';

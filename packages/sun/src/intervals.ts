@@ -1,0 +1,52 @@
+import { addDays, MINUTE_MS, wallClock, type DateKey } from './amsterdamTime';
+import { formatTime } from './formatTime';
+import { daySpan, firstSampleWhere, type Span } from './samples';
+import type { LatLon } from './sunPosition';
+import { isSunUp, sunStateAt, type Site } from './sunState';
+
+export interface SunInterval extends Span {
+  /** HH:MM in Amsterdam. */
+  readonly start: string;
+  readonly end: string;
+  readonly minutes: number;
+}
+
+function toInterval(startMs: number, endMs: number): SunInterval {
+  const minutes = (endMs - startMs) / MINUTE_MS;
+  return { startMs, endMs, start: formatTime(startMs), end: formatTime(endMs), minutes };
+}
+
+function intervalsWhere(date: DateKey, test: (sampleMs: number) => boolean): SunInterval[] {
+  const day = daySpan(date);
+  const intervals: SunInterval[] = [];
+  let startMs = firstSampleWhere(day, test);
+  while (startMs < day.endMs) {
+    const endMs = firstSampleWhere({ startMs, endMs: day.endMs }, (sampleMs) => !test(sampleMs));
+    intervals.push(toInterval(startMs, endMs));
+    startMs = firstSampleWhere({ startMs: endMs, endMs: day.endMs }, test);
+  }
+  return intervals;
+}
+
+export function sunIntervals(site: Site, date: DateKey): SunInterval[] {
+  return intervalsWhere(date, (sampleMs) => sunStateAt(site, sampleMs) === 'sunny');
+}
+
+/** Shade in daylight: the night is not part of it. */
+export function shadeIntervals(site: Site, date: DateKey): SunInterval[] {
+  return intervalsWhere(date, (sampleMs) => sunStateAt(site, sampleMs) === 'shade');
+}
+
+/** From that date's sunrise to its sunset, in whole samples. Empty in a polar night. */
+export function daylight(place: LatLon, date: DateKey): SunInterval {
+  const [first] = intervalsWhere(date, (sampleMs) => isSunUp(place, sampleMs));
+  const { startMs } = daySpan(date);
+  return first ?? toInterval(startMs, startMs);
+}
+
+/** The running interval, else the next one today, else tomorrow's first. */
+export function nextSun(site: Site, epochMs: number): SunInterval | null {
+  const { date } = wallClock(epochMs);
+  const today = sunIntervals(site, date).find(({ endMs }) => endMs > epochMs);
+  return today ?? sunIntervals(site, addDays(date, 1))[0] ?? null;
+}
