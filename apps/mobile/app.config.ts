@@ -51,7 +51,6 @@ export default {
     appGroup,
     ...(easProjectId && { eas: { projectId: easProjectId } }),
   },
-  web: { favicon: './assets/favicon.png' },
   ios: {
     bundleIdentifier: bundleId,
     appleTeamId,
