@@ -1,0 +1,3 @@
+export { readSettings } from './readSettings';
+export { SettingError } from './SettingError';
+export type { AppSettings, ServiceUrls, Settings } from './types';
