@@ -1,0 +1,16 @@
+import { buildDataset } from '../build/buildDataset';
+import { formatReport } from '../build/formatReport';
+import { withProgress } from '../withProgress';
+
+interface Options {
+  sources: string;
+  out: string;
+  municipality?: string;
+  workers?: number;
+  verbose?: boolean;
+}
+
+export async function runBuild(options: Options): Promise<void> {
+  const report = await withProgress((progress) => buildDataset({ ...options, progress }));
+  console.log(formatReport(report, options));
+}

@@ -1,0 +1,54 @@
+import { Command, Option } from '@commander-js/extra-typings';
+import { version } from '../package.json';
+import { wholeNumber } from './wholeNumber';
+
+/** Each action imports its command, so that a run loads only the libraries that it needs. */
+export const program = new Command('sunny-terraces')
+  .description('Builds, inspects and serves the dataset of the Sunny Terrace Finder.')
+  .version(version);
+
+program
+  .command('download')
+  .summary('fill a sources folder from the live services')
+  .description(
+    'Fills a sources folder from OpenStreetMap, 3DBAG, PDOK and the permit register of Amsterdam. Run it again to resume after a break.',
+  )
+  .addOption(new Option('--municipality <name>', 'one municipality').conflicts('country'))
+  .option('--country', 'the whole of the Netherlands')
+  .requiredOption('--out <sources>', 'the folder to fill')
+  .action(async (options) => (await import('./commands/runDownload')).runDownload(options));
+
+program
+  .command('build')
+  .summary('build a dataset from a sources folder')
+  .description(
+    'Builds a dataset offline, and reports what it kept, merged, estimated and dropped. A failed build leaves the previous dataset whole.',
+  )
+  .requiredOption('--sources <sources>', 'a folder with buildings/, and venues/ or permits/')
+  .requiredOption('--out <dataset>', 'the file to write')
+  .option('--municipality <name>', 'keep only the venues of this municipality')
+  .option('--workers <count>', 'threads that cast skylines', wholeNumber(1, 256))
+  .option('--verbose', 'name every merged, doubtful and dropped venue in the report')
+  .action(async (options) => (await import('./commands/runBuild')).runBuild(options));
+
+program
+  .command('export')
+  .description('print a dataset as plain JSON or GeoJSON')
+  .argument('<dataset>', 'a file made by build or pack')
+  .addOption(
+    new Option('--format <format>', 'the form to print')
+      .choices(['json', 'geojson'] as const)
+      .default('json' as const),
+  )
+  .action(async (file, options) => (await import('./commands/runExport')).runExport(file, options));
+
+program
+  .command('day')
+  .summary("print each terrace's sun intervals on a date")
+  .description(
+    'Prints a JSON line for each terrace: {id, name, intervals: [{start, end, minutes}]}, in Amsterdam time.',
+  )
+  .argument('<dataset>', 'a file made by build or pack')
+  .requiredOption('--date <YYYY-MM-DD>', 'the day')
+  .option('--id <id>', 'only this terrace')
+  .action(async (file, options) => (await import('./commands/runDay')).runDay(file, options));

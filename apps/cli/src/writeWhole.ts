@@ -1,0 +1,14 @@
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
+import { fileError } from './fileError';
+
+/** Makes the folder, then replaces the file in one step, so a failure leaves the old one whole. */
+export async function writeWhole(file: string, content: string | Buffer): Promise<void> {
+  try {
+    await mkdir(path.dirname(file), { recursive: true });
+    await writeFileAtomic(file, content);
+  } catch (error) {
+    throw fileError('write', file, error);
+  }
+}
