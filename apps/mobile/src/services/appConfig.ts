@@ -1,0 +1,19 @@
+import type { AppSettings } from '@sunny/settings';
+import Constants from 'expo-constants';
+import { version } from '../../package.json';
+
+/** On phones the settings are fixed when the app is built, in the app config's `extra.settings`. */
+const built: Partial<Record<keyof AppSettings, unknown>> =
+  Constants.expoConfig?.extra?.settings ?? {};
+
+// Expo serialises a null in the app config as {}, so only a string counts.
+const url = (value: unknown) => (typeof value === 'string' ? value : null);
+
+export const appConfig: AppSettings & { version: string } = {
+  forecastUrl: url(built.forecastUrl),
+  geocoderUrl: url(built.geocoderUrl),
+  tilesUrl: url(built.tilesUrl),
+  glyphsUrl: url(built.glyphsUrl),
+  publicUrl: url(built.publicUrl),
+  version,
+};

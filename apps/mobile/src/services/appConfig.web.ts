@@ -1,0 +1,14 @@
+import type { AppSettings } from '@sunny/settings';
+import { version } from '../../package.json';
+
+/** The page carries the settings, so that one export of the app serves with any of them. */
+const page: AppSettings = JSON.parse(document.getElementById('settings')?.textContent ?? '');
+
+const resolve = (url: string) => new URL(url, document.baseURI).href;
+
+export const appConfig: AppSettings & { version: string } = {
+  ...page,
+  tilesUrl: page.tilesUrl && resolve(page.tilesUrl),
+  publicUrl: page.publicUrl ?? resolve('.'),
+  version,
+};
