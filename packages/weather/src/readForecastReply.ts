@@ -1,0 +1,60 @@
+import { instantOf, isDateKey } from '@sunny/sun';
+import * as z from 'zod/mini';
+import { HOUR_MS, MAX_HOURS, type Forecast, type ForecastHour } from './forecast';
+
+const label = z.string().check(
+  z.regex(/^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):00$/),
+  z.refine((text) => isDateKey(text.slice(0, 10))),
+);
+const values = z.array(z.catch(z.nullable(z.number()), null)).check(z.maxLength(MAX_HOURS));
+const extraValues = z.catch(values, []);
+
+const replySchema = z.object({
+  utc_offset_seconds: z.optional(z.number().check(z.gte(-86_400), z.lte(86_400))),
+  hourly: z.object({
+    time: z.array(label).check(z.maxLength(MAX_HOURS)),
+    cloud_cover: values,
+    temperature_2m: extraValues,
+    wind_speed_10m: extraValues,
+    precipitation_probability: extraValues,
+  }),
+});
+
+/**
+ * Open-Meteo writes every label in the offset that held when it was asked, so on the far side of
+ * a clock change a label is not Amsterdam's time.
+ */
+function startOfHour(text: string, offsetSeconds: number | undefined): number {
+  return offsetSeconds === undefined
+    ? instantOf(text.slice(0, 10), Number(text.slice(11, 13)) * 60)
+    : Date.parse(`${text}:00Z`) - offsetSeconds * 1000;
+}
+
+/** The service interpolates between model steps, which can overshoot a little. */
+function percentage(value: number | null | undefined): number | null {
+  return value == null ? null : Math.min(100, Math.max(0, Math.round(value)));
+}
+
+/** Null when the reply is malformed or knows no cloud from now on: it must not replace a cache. */
+export function readForecastReply(reply: unknown, fetchedAtMs: number): Forecast | null {
+  const parsed = replySchema.safeParse(reply);
+  if (!parsed.success) return null;
+  const { hourly, utc_offset_seconds } = parsed.data;
+
+  const hours: ForecastHour[] = [];
+  hourly.time.forEach((text, index) => {
+    const startMs = startOfHour(text, utc_offset_seconds);
+    if (startMs <= (hours.at(-1)?.startMs ?? -Infinity)) return;
+    hours.push({
+      startMs,
+      cloudCoverPct: percentage(hourly.cloud_cover[index]),
+      temperatureC: hourly.temperature_2m[index] ?? null,
+      windKmh: hourly.wind_speed_10m[index] ?? null,
+      // The chance of rain describes the hour before its label.
+      rainChancePct: percentage(hourly.precipitation_probability[index + 1]),
+    });
+  });
+
+  const isUseful = hours.some((h) => h.cloudCoverPct !== null && h.startMs + HOUR_MS > fetchedAtMs);
+  return isUseful ? { fetchedAtMs, hours } : null;
+}
