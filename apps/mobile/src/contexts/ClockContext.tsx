@@ -1,0 +1,39 @@
+import { useEffect, type PropsWithChildren } from 'react';
+import { currentTime } from '../services/clock';
+import { onResume } from '../services/onResume';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { clockTicked } from '../store/viewSlice';
+import { createRequiredContext } from './createRequiredContext';
+
+const MINUTE_MS = 60_000;
+
+const [ClockContext, useNow] = createRequiredContext<number>('Clock');
+
+/** The real time. It changes as each minute starts, and when the app comes to the front. */
+export { useNow };
+
+export function ClockProvider({ children }: PropsWithChildren) {
+  const dispatch = useAppDispatch();
+  // The store holds the time, so that "now" and "today" can never be drawn a tick apart.
+  const nowMs = useAppSelector((state) => state.view.nowMs);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function schedule() {
+      timer = setTimeout(tick, MINUTE_MS - (currentTime() % MINUTE_MS));
+    }
+    function tick() {
+      clearTimeout(timer);
+      dispatch(clockTicked(currentTime()));
+      schedule();
+    }
+    schedule();
+    const stopListening = onResume(tick);
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
+  }, [dispatch]);
+
+  return <ClockContext value={nowMs}>{children}</ClockContext>;
+}

@@ -1,0 +1,41 @@
+import { openDataset, type Dataset } from '@sunny/terraces';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { loadDataset } from '../services/loadDataset';
+import { useAppStore } from '../store/hooks';
+import { keepFavouritesLinked } from '../store/keepFavouritesLinked';
+import { createRequiredContext } from './createRequiredContext';
+
+export type DatasetWait =
+  { status: 'loading' } | { status: 'failed'; message: string; retry: () => void };
+
+type Load = DatasetWait | { status: 'ready'; dataset: Dataset };
+
+const [DatasetContext, useDataset] = createRequiredContext<Dataset>('Dataset');
+
+export { useDataset };
+
+/** Draws its children once the terraces are there, and `fallback` until then. */
+export function DatasetProvider({
+  fallback,
+  children,
+}: PropsWithChildren<{ fallback: (wait: DatasetWait) => ReactNode }>) {
+  const store = useAppStore();
+  const [load, setLoad] = useState<Load>({ status: 'loading' });
+
+  useEffect(() => {
+    if (load.status === 'ready') return keepFavouritesLinked(store, load.dataset);
+    if (load.status === 'failed') return;
+    loadDataset()
+      .then((json) => setLoad({ status: 'ready', dataset: openDataset(json) }))
+      .catch((error: unknown) =>
+        setLoad({
+          status: 'failed',
+          message: error instanceof Error ? error.message : String(error),
+          retry: () => setLoad({ status: 'loading' }),
+        }),
+      );
+  }, [load, store]);
+
+  if (load.status !== 'ready') return fallback(load);
+  return <DatasetContext value={load.dataset}>{children}</DatasetContext>;
+}

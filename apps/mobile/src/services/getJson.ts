@@ -1,0 +1,33 @@
+import axios, { isAxiosError } from 'axios';
+
+interface Request {
+  params: object;
+  timeoutMs: number;
+  signal?: AbortSignal;
+}
+
+export interface Failure {
+  isRateLimited: boolean;
+  /** From the Retry-After header, where the service gave one in seconds. */
+  retryAfterMs?: number;
+}
+
+type Reply = { ok: true; body: unknown } | ({ ok: false } & Failure);
+
+const TOO_MANY_REQUESTS = 429;
+
+/** The app's only way to a service. It never throws; the body is unchecked and can be cut off. */
+export async function getJson(url: string, { params, timeoutMs, signal }: Request): Promise<Reply> {
+  try {
+    // Phones keep and send cookies unless told not to, and a cookie is an identifier.
+    const config = { params, timeout: timeoutMs, signal, withCredentials: false };
+    return { ok: true, body: (await axios.get<unknown>(url, config)).data };
+  } catch (error) {
+    const response = isAxiosError(error) ? error.response : undefined;
+    return {
+      ok: false,
+      isRateLimited: response?.status === TOO_MANY_REQUESTS,
+      retryAfterMs: Number(response?.headers['retry-after']) * 1000 || undefined,
+    };
+  }
+}

@@ -1,0 +1,20 @@
+import { formatLink, type Terrace } from '@sunny/terraces';
+import type { ShareOutcome } from '../types/share';
+import { appConfig } from './appConfig';
+import { encodeName } from './encodeName';
+import { shareMessage } from './shareMessage';
+
+interface Shared {
+  text: string;
+  terrace: Terrace;
+  atMs: number;
+}
+
+/** Shares the text with a link to the terrace at that time, or without a web app, to a map. */
+export function shareText({ text, terrace, atMs }: Shared): Promise<ShareOutcome> {
+  const link =
+    appConfig.publicUrl === null
+      ? `https://maps.apple.com/?ll=${terrace.lat},${terrace.lon}&q=${encodeName(terrace.name)}`
+      : formatLink(appConfig.publicUrl, { page: 'terrace', terraceId: terrace.id, atMs });
+  return shareMessage(`${text}\n${link}`);
+}

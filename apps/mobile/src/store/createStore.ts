@@ -1,0 +1,29 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { favouritesSlice } from './favouritesSlice';
+import { filtersSlice } from './filtersSlice';
+import { forecastsSlice } from './forecastsSlice';
+import { settingsSlice } from './settingsSlice';
+import { storageSlice } from './storageSlice';
+import { viewSlice } from './viewSlice';
+
+const reducer = combineSlices(
+  viewSlice,
+  filtersSlice,
+  favouritesSlice,
+  settingsSlice,
+  forecastsSlice,
+  storageSlice,
+);
+
+export const createStore = () =>
+  configureStore({
+    reducer,
+    // These development checks walk all cached forecasts on each step of the slider.
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    // The state holds the user's position, which a browser extension has no need of.
+    devTools: false,
+  });
+
+export type AppStore = ReturnType<typeof createStore>;
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = AppStore['dispatch'];

@@ -1,0 +1,51 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Terrace } from '@sunny/terraces';
+import { currentIsoTime } from '../services/clock';
+import type { Favourite } from '../types/favourite';
+import { storedStateLoaded } from './storageSlice';
+
+const initialState: { items: Favourite[]; isLoaded: boolean } = { items: [], isLoaded: false };
+
+const newestFirst = (a: Favourite, b: Favourite) => Date.parse(b.addedAt) - Date.parse(a.addedAt);
+
+export function toFavourite({ id, name, lat, lon }: Terrace, addedAt: string): Favourite {
+  return { terraceId: id, addedAt, name, lat, lon };
+}
+
+function insert(items: Favourite[], favourite: Favourite) {
+  if (items.some(({ terraceId }) => terraceId === favourite.terraceId)) return;
+  items.unshift(favourite);
+  items.sort(newestFirst);
+}
+
+function remove(items: Favourite[], terraceId: string) {
+  const index = items.findIndex((item) => item.terraceId === terraceId);
+  if (index >= 0) items.splice(index, 1);
+}
+
+export const favouritesSlice = createSlice({
+  name: 'favourites',
+  initialState,
+  reducers: {
+    favouriteAdded: {
+      prepare: (terrace: Terrace) => ({ payload: toFavourite(terrace, currentIsoTime()) }),
+      reducer: ({ items }, { payload }: PayloadAction<Favourite>) => insert(items, payload),
+    },
+    favouriteRemoved: ({ items }, { payload }: PayloadAction<string>) => remove(items, payload),
+    /** Undoes a removal: the favourite goes back to its old place in the list. */
+    favouriteRestored: ({ items }, { payload }: PayloadAction<Favourite>) => insert(items, payload),
+    /** A new dataset has the terrace under another id, name or place. */
+    favouriteRelinked({ items }, { payload }: PayloadAction<{ fromId: string; to: Favourite }>) {
+      remove(items, payload.fromId);
+      insert(items, payload.to);
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(storedStateLoaded, (_, { payload }) => ({
+      items: [...payload.favourites].sort(newestFirst),
+      isLoaded: true,
+    })),
+});
+
+export const { favouriteAdded, favouriteRemoved, favouriteRestored, favouriteRelinked } =
+  favouritesSlice.actions;

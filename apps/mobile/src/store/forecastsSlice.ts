@@ -1,0 +1,78 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Span } from '@sunny/sun';
+import type { Forecast, GridCell } from '@sunny/weather';
+import type { Failure } from '../services/getJson';
+import { storedStateLoaded } from './storageSlice';
+
+const MAX_CELLS = 12;
+
+const MINUTE_MS = 60_000;
+/** The wait doubles with each failure in a row. */
+const WAIT = { firstMs: MINUTE_MS / 2, longestMs: 4 * MINUTE_MS };
+const RATE_LIMIT_WAIT = { firstMs: 2 * MINUTE_MS, longestMs: 60 * MINUTE_MS };
+
+interface BackOff extends Span {
+  failures: number;
+}
+
+interface ForecastsState {
+  byCell: Record<GridCell, Forecast>;
+  pending: GridCell[];
+  /** Cells whose last request failed. */
+  backOffs: Record<GridCell, BackOff>;
+  /** The service's limit counts all of our requests, so this holds back every cell. */
+  rateLimit: BackOff | null;
+}
+
+const initialState: ForecastsState = { byCell: {}, pending: [], backOffs: {}, rateLimit: null };
+
+function backOff(last: BackOff | null | undefined, atMs: number, failure: Failure): BackOff {
+  const failures = last?.failures ?? 0;
+  const { firstMs, longestMs } = failure.isRateLimited ? RATE_LIMIT_WAIT : WAIT;
+  const waitMs = Math.max(firstMs * 2 ** failures, failure.retryAfterMs ?? 0);
+  return { failures: failures + 1, startMs: atMs, endMs: atMs + Math.min(waitMs, longestMs) };
+}
+
+/** Adds an entry, and keeps as many of the latest others as the bound allows. */
+function withEntry<T>(
+  all: Record<GridCell, T>,
+  cell: GridCell,
+  value: T,
+  timeOf: (v: T) => number,
+) {
+  const others = Object.entries(all)
+    .filter(([other]) => other !== cell)
+    .sort(([, a], [, b]) => timeOf(b) - timeOf(a))
+    .slice(0, MAX_CELLS - 1);
+  return { ...Object.fromEntries(others), [cell]: value };
+}
+
+type Outcome<T> = PayloadAction<{ cell: GridCell } & T>;
+
+export const forecastsSlice = createSlice({
+  name: 'forecasts',
+  initialState,
+  reducers: {
+    forecastRequested(state, { payload: cell }: PayloadAction<GridCell>) {
+      state.pending.push(cell);
+    },
+    forecastReceived(state, { payload: { cell, forecast } }: Outcome<{ forecast: Forecast }>) {
+      state.pending = state.pending.filter((other) => other !== cell);
+      state.byCell = withEntry(state.byCell, cell, forecast, (kept) => kept.fetchedAtMs);
+      delete state.backOffs[cell];
+    },
+    forecastFailed(state, { payload }: Outcome<{ atMs: number; failure: Failure }>) {
+      const { cell, atMs, failure } = payload;
+      const next = backOff(state.backOffs[cell], atMs, failure);
+      state.pending = state.pending.filter((other) => other !== cell);
+      state.backOffs = withEntry(state.backOffs, cell, next, (kept) => kept.startMs);
+      if (failure.isRateLimited) state.rateLimit = next;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(storedStateLoaded, (state, { payload }) => {
+      state.byCell = payload.forecasts;
+    }),
+});
+
+export const { forecastRequested, forecastReceived, forecastFailed } = forecastsSlice.actions;

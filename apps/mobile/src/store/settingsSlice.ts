@@ -1,0 +1,40 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { DistanceUnit } from '@sunny/terraces';
+import type { KnownLocation, LanguageSetting, Settings } from '../types/settings';
+import { storedStateLoaded } from './storageSlice';
+
+export const DEFAULT_SETTINGS: Settings = {
+  distanceUnit: 'm',
+  language: 'system',
+  lastKnownLocation: null,
+  wasLocationRefused: false,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: { ...DEFAULT_SETTINGS, isLoaded: false },
+  reducers: {
+    distanceUnitChosen(settings, { payload }: PayloadAction<DistanceUnit>) {
+      settings.distanceUnit = payload;
+    },
+    languageChosen(settings, { payload }: PayloadAction<LanguageSetting>) {
+      settings.language = payload;
+    },
+    locationFound(settings, { payload }: PayloadAction<KnownLocation>) {
+      settings.lastKnownLocation = payload;
+      settings.wasLocationRefused = false;
+    },
+    locationWithheld(settings, { payload }: PayloadAction<'denied' | 'undecided'>) {
+      settings.lastKnownLocation = null;
+      settings.wasLocationRefused = payload === 'denied';
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(storedStateLoaded, (_, { payload }) => ({
+      ...payload.settings,
+      isLoaded: true,
+    })),
+});
+
+export const { distanceUnitChosen, languageChosen, locationFound, locationWithheld } =
+  settingsSlice.actions;

@@ -1,0 +1,62 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { AMSTERDAM } from '@sunny/terraces';
+import { currentTime } from '../services/clock';
+import type { Camera, Day, MapView, ViewState } from '../types/view';
+import { afterTick, atInstant, now, onSlider, SLIDER } from './timeChoice';
+import { viewAround } from './viewAround';
+
+export { SLIDER };
+
+const FIRST_ZOOM = 15;
+
+const initialState = (): ViewState => ({
+  ...now(currentTime()),
+  ...viewAround({ center: AMSTERDAM, zoom: FIRST_ZOOM }),
+  target: null,
+});
+
+export const viewSlice = createSlice({
+  name: 'view',
+  initialState,
+  reducers: {
+    clockTicked(view, { payload: nowMs }: PayloadAction<number>) {
+      Object.assign(view, afterTick(view, nowMs));
+    },
+    dayChosen(view, { payload: day }: PayloadAction<Day>) {
+      if (day !== view.day) Object.assign(view, onSlider(day, view.minuteOfDay, view.nowMs));
+    },
+    minuteChosen(view, { payload: minuteOfDay }: PayloadAction<number>) {
+      Object.assign(view, onSlider(view.day, minuteOfDay, view.nowMs));
+    },
+    nowChosen(view) {
+      Object.assign(view, now(view.nowMs));
+    },
+    hourStepped(view) {
+      if (view.minuteOfDay >= SLIDER.lastMinute) return;
+      Object.assign(view, onSlider(view.day, view.minuteOfDay + 60, view.nowMs));
+    },
+    /** For links and "tomorrow's first sun". A past time, or one after tomorrow, gives now. */
+    momentChosen(view, { payload: epochMs }: PayloadAction<number>) {
+      Object.assign(view, atInstant(epochMs, view.nowMs));
+    },
+    mapMoved(view, { payload: { mapCenter, zoom, bounds } }: PayloadAction<MapView>) {
+      Object.assign(view, { mapCenter, zoom, bounds });
+    },
+    mapSentTo(view, { payload }: PayloadAction<Camera>) {
+      const around = viewAround(payload);
+      const key = (view.target?.key ?? 0) + 1;
+      Object.assign(view, around, { target: { center: around.mapCenter, zoom: around.zoom, key } });
+    },
+  },
+});
+
+export const {
+  clockTicked,
+  dayChosen,
+  minuteChosen,
+  nowChosen,
+  hourStepped,
+  momentChosen,
+  mapMoved,
+  mapSentTo,
+} = viewSlice.actions;

@@ -1,0 +1,17 @@
+import type { LatLon } from '@sunny/sun';
+import type { DistanceUnit, Language } from '@sunny/terraces';
+
+export type LanguageSetting = 'system' | Language;
+
+export interface KnownLocation extends LatLon {
+  /** ISO datetime. */
+  at: string;
+}
+
+export interface Settings {
+  distanceUnit: DistanceUnit;
+  language: LanguageSetting;
+  lastKnownLocation: KnownLocation | null;
+  /** Android and some browsers do not tell a refusal from a question never asked. */
+  wasLocationRefused: boolean;
+}
