@@ -1,0 +1,47 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@bacons',
+  '@shopify/flash-list',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'react-error-boundary',
+  'kdbush',
+  'flatbush',
+  'flatqueue',
+];
+
+/** One phone's code path: its file suffixes, its `Platform.OS` and its native stand-ins. */
+const project = (platform, testMatch, ignored = []) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch,
+  testPathIgnorePatterns: ['/node_modules/', ...ignored],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android|generated)/'],
+  resolver: 'react-native-worklets/jest/resolver',
+  // React Native's export condition leads to .mjs files, which jest does not transform.
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+});
+
+module.exports = {
+  // The first render of the whole app compiles React Native.
+  testTimeout: 120_000,
+  projects: [
+    project('ios', ['<rootDir>/{src,test,plugins}/**/*.test.{ts,tsx}'], ['\\.android\\.test\\.']),
+    project('android', ['<rootDir>/{src,test}/**/*.android.test.{ts,tsx}']),
+  ],
+};

@@ -1,0 +1,26 @@
+import { packDataset, type Terrace } from '@sunny/terraces';
+
+const CONFIG = {
+  forecastUrl: 'https://forecast.test/v1/forecast' as string | null,
+  geocoderUrl: 'https://geocoder.test/api/' as string | null,
+  tilesUrl: null as string | null,
+  glyphsUrl: null as string | null,
+  publicUrl: 'https://terraces.test/app/' as string | null,
+  version: '1.0.0',
+};
+
+/** What a build puts in the app: its settings and its dataset. */
+export const fakeRelease = {
+  config: { ...CONFIG },
+  loadDataset: (): Promise<unknown> => Promise.reject(new Error('This test bundled no dataset')),
+
+  bundle(terraces: Terrace[]) {
+    const sources = [{ name: 'OpenStreetMap', credit: '© OpenStreetMap contributors' }];
+    const packed = packDataset({ version: '2027.06.01', builtAt: '2027-06-01', sources, terraces });
+    this.loadDataset = async () => JSON.parse(JSON.stringify(packed));
+  },
+
+  reset() {
+    Object.assign(this.config, CONFIG);
+  },
+};

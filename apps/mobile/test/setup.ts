@@ -1,0 +1,37 @@
+import { fakeDevice } from './fakes/fakeDevice';
+import { fakeLocation } from './fakes/fakeLocation';
+import { fakeNetwork } from './fakes/fakeNetwork';
+import { fakeRelease } from './fakes/fakeRelease';
+import { fakeStorage } from './fakes/fakeStorage';
+
+// Only what a phone or the build supplies is replaced. The app's own code and axios run for real.
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  default: require('./fakes/fakeStorage').asyncStorage,
+}));
+jest.mock('react-native-geolocation-service', () => require('./fakes/fakeLocation').geolocation);
+jest.mock('react-native-permissions', () => require('./fakes/fakeLocation').permissions);
+jest.mock('expo-localization', () => require('./fakes/fakeDevice').localization);
+jest.mock('react-native-maps', () => require('./fakes/fakeAppleMap'));
+jest.mock('@maplibre/maplibre-react-native', () => require('./fakes/fakeMapLibre'));
+jest.mock('react-native-safe-area-context', () => ({
+  ...jest.requireActual('react-native-safe-area-context'),
+  ...require('react-native-safe-area-context/jest/mock').default,
+}));
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
+jest.mock('../src/services/appConfig', () => ({
+  appConfig: require('./fakes/fakeRelease').fakeRelease.config,
+}));
+jest.mock('../src/services/loadDataset', () => ({
+  loadDataset: () => require('./fakes/fakeRelease').fakeRelease.loadDataset(),
+}));
+
+fakeNetwork.install();
+
+beforeEach(() => {
+  for (const fake of [fakeDevice, fakeLocation, fakeNetwork, fakeRelease, fakeStorage])
+    fake.reset();
+});
