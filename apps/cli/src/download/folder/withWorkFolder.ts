@@ -1,0 +1,90 @@
+import { wallClock } from '@sunny/sun';
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { lock } from 'proper-lockfile';
+import { z } from 'zod';
+import { currentTime } from '../../clock';
+import { fileError } from '../../fileError';
+import { UserError } from '../../UserError';
+import { writeWhole } from '../../writeWhole';
+import { DailyAllowance } from './DailyAllowance';
+import { readNote } from './readNote';
+import { ReplyCache } from './ReplyCache';
+import { StagedSources } from './StagedSources';
+
+interface WorkFolder {
+  cache: ReplyCache;
+  allowance: DailyAllowance;
+  staged: StagedSources;
+  /** The day of the oldest cached reply. */
+  date: string;
+}
+
+const WORK_FOLDER = '.download';
+const DAY_MS = 24 * 3_600_000;
+const RESUME_WITHIN_MS = 14 * DAY_MS;
+const REUSE_FINISHED_WITHIN_MS = DAY_MS;
+
+/** Raise the format when cached values change shape. */
+const CACHE_FORMAT = 1;
+const runSchema = z.object({
+  format: z.literal(CACHE_FORMAT),
+  startedMs: z.number(),
+  expiresMs: z.number(),
+});
+
+/** Runs a download in `out`/.download, alone. The cache expires whole, so its parts belong together. */
+export async function withWorkFolder<Result>(
+  out: string,
+  refresh: boolean,
+  job: (work: WorkFolder) => Promise<Result>,
+): Promise<Result> {
+  const inWork = (name: string) => path.join(out, WORK_FOLDER, name);
+  let release: (() => Promise<void>) | undefined;
+  try {
+    release = await claim(out);
+    let run = await readNote(inWork('run.json'), runSchema);
+    if (!run || refresh || currentTime() >= run.expiresMs) {
+      await rm(inWork('replies'), { recursive: true, force: true });
+      const startedMs = currentTime();
+      run = { format: CACHE_FORMAT, startedMs, expiresMs: startedMs + RESUME_WITHIN_MS };
+      await writeWhole(inWork('run.json'), JSON.stringify(run));
+    }
+    await rm(inWork('stage'), { recursive: true, force: true });
+    await mkdir(inWork('stage'));
+
+    const result = await job({
+      cache: new ReplyCache(inWork('replies')),
+      allowance: await DailyAllowance.open(inWork('overpass.json')),
+      staged: new StagedSources(inWork('stage'), out),
+      date: wallClock(run.startedMs).date,
+    });
+
+    const expiresMs = Math.min(run.expiresMs, currentTime() + REUSE_FINISHED_WITHIN_MS);
+    await writeWhole(inWork('run.json'), JSON.stringify({ ...run, expiresMs }));
+    return result;
+  } catch (error) {
+    throw error instanceof Error && 'syscall' in error ? fileError('write', out, error) : error;
+  } finally {
+    await release?.();
+  }
+}
+
+async function claim(out: string): Promise<() => Promise<void>> {
+  await mkdir(out, { recursive: true });
+  const names = await readdir(out);
+  if (!names.includes(WORK_FOLDER) && names.some((name) => !name.startsWith('.'))) {
+    throw new UserError(
+      `${out} holds files that no download put there. Choose a new or empty folder.`,
+    );
+  }
+  const work = path.join(out, WORK_FOLDER);
+  await mkdir(work, { recursive: true });
+  // The retries outlast the lock of a download that was killed.
+  const retries = { retries: 12, factor: 1, minTimeout: 1000 };
+  return lock(work, { lockfilePath: path.join(work, 'lock'), stale: 10_000, retries }).catch(
+    (error: NodeJS.ErrnoException) => {
+      throw error.code === 'ELOCKED' ? new UserError(`Another download is filling ${out}.`) : error;
+    },
+  );
+}

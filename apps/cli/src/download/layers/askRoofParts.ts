@@ -1,0 +1,111 @@
+import type { Feature, MultiPolygon } from 'geojson';
+import { z } from 'zod';
+import { areaFromRd, polygonsOf, rdPointSchema } from '../geo/geometrySchemas';
+import { Grid } from '../geo/Grid';
+import type { RdBox } from '../geo/rd';
+import { parseReply } from '../http/parseReply';
+import { ServiceFailure } from '../http/ServiceFailure';
+import { withQuery } from '../http/withQuery';
+import type { Job } from '../types';
+
+export const CELLS = new Grid(1000);
+
+export interface RoofPart {
+  /** `height` is above the ground, and `ground` above NAP, both in metres. */
+  feature: Feature<MultiPolygon, { height?: number; ground?: number }>;
+  /** The cells in which it has a corner. */
+  cells: number[];
+}
+
+const PAGE_SIZE = 5000;
+/** Several times the fullest cell or block. More means that the server ignored the filter. */
+const MAX_PARTS = 150_000;
+
+const pageSchema = z.object({
+  numberMatched: z.number(),
+  features: z.array(
+    z.object({
+      id: z.string(),
+      geometry: polygonsOf(rdPointSchema).nullable(),
+      properties: z.object({
+        b3_h_70p: z.number().nullable(),
+        b3_h_maaiveld: z.number().nullable(),
+      }),
+    }),
+  ),
+});
+type Row = z.infer<typeof pageSchema>['features'][number];
+
+/** The box goes in RD: in degrees, the wrong axis order would give a good but empty reply. */
+export function roofPartsUrl(endpoint: string, box: RdBox, minHeightM?: number): string {
+  return withQuery(endpoint, {
+    service: 'WFS',
+    version: '2.0.0',
+    request: 'GetFeature',
+    typeNames: 'BAG3D:lod13',
+    outputFormat: 'application/json',
+    srsName: 'EPSG:28992',
+    propertyName: 'geom,b3_h_70p,b3_h_maaiveld',
+    sortBy: 'fid',
+    count: PAGE_SIZE,
+    // The server takes either `bbox` or `cql_filter`, never both.
+    ...(minHeightM === undefined
+      ? { bbox: `${box.join(',')},EPSG:28992` }
+      : {
+          cql_filter: `BBOX(geom,${box.join(',')}) AND b3_h_70p - b3_h_maaiveld >= ${minHeightM}`,
+        }),
+  });
+}
+
+/** Reads every page. `check` throws a ServiceFailure for a first page that cannot be right. */
+export async function askRoofParts(
+  { services, client }: Job,
+  url: string,
+  check?: (firstPage: RoofPart[]) => void,
+): Promise<RoofPart[]> {
+  const parts: RoofPart[] = [];
+  const ids = new Set<string>();
+  let total: number | undefined;
+  do {
+    const request = { url: withQuery(url, { startIndex: ids.size }) };
+    const page = await client.ask(services.buildings(), request, (json) => {
+      const { numberMatched, features: rows } = parseReply(pageSchema, json);
+      const fault = pagingFault(rows, ids, numberMatched, total ?? numberMatched);
+      if (fault) throw new ServiceFailure(fault, { isPassing: true });
+      const pageParts = rows.flatMap(partOf);
+      if (ids.size === 0) check?.(pageParts);
+      return { numberMatched, rows, pageParts };
+    });
+    total = page.numberMatched;
+    for (const { id } of page.rows) ids.add(id);
+    for (const part of page.pageParts) parts.push(part);
+  } while (ids.size < total);
+  return parts;
+}
+
+function pagingFault(rows: Row[], ids: Set<string>, matched: number, total: number) {
+  if (matched > MAX_PARTS) return `matched ${matched} roof parts, so it ignored the filter`;
+  if (matched !== total) return `changed its count from ${total} to ${matched} between pages`;
+  if (rows.length === 0 && ids.size < total) return `sent ${ids.size} of ${total} roof parts`;
+  if (rows.some(({ id }) => ids.has(id))) return 'sent the same roof parts on two pages';
+  if (rows.length > 0 && rows.every(({ geometry }) => !geometry)) return 'sent no footprints';
+  return undefined;
+}
+
+function partOf({ id, geometry, properties }: Row): RoofPart | [] {
+  if (!geometry) return [];
+  const { b3_h_70p: roof, b3_h_maaiveld: ground } = properties;
+  const centimetres = (metres: number) => Math.round(metres * 100) / 100;
+  return {
+    feature: {
+      type: 'Feature',
+      id,
+      properties: {
+        ...(roof !== null && ground !== null && { height: centimetres(roof - ground) }),
+        ...(ground !== null && { ground: centimetres(ground) }),
+      },
+      geometry: areaFromRd(geometry),
+    },
+    cells: [...new Set(geometry.flat(2).map((corner) => CELLS.squareAt(corner)))],
+  };
+}

@@ -1,0 +1,25 @@
+import type { Progress } from '../Progress';
+import type { ReplyCache } from './folder/ReplyCache';
+import type { Layer, StagedSources } from './folder/StagedSources';
+import type { describeServices } from './http/describeServices';
+import type { ServiceClient, Traffic } from './http/ServiceClient';
+
+export type Area = { municipality: string } | 'country';
+
+/** What each step of a download works with. */
+export interface Job {
+  services: ReturnType<typeof describeServices>;
+  client: ServiceClient;
+  cache: ReplyCache;
+  staged: StagedSources;
+  progress: Progress;
+}
+
+export interface DownloadReport {
+  area: string;
+  out: string;
+  /** Features written, by layer. */
+  counts: ReadonlyMap<Layer, number>;
+  /** What this run asked for, by service. Cached replies are not in it. */
+  traffic: ReadonlyMap<string, Traffic>;
+}
