@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { isLoopback } from './isLoopback';
 import { SettingError } from './SettingError';
 import type { Settings } from './types';
 
@@ -16,7 +17,6 @@ const DEFAULT_URLS = {
 
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 const webUrl = z.url({ protocol: /^https?$/, hostname: /^([\w.-]+|\[[\da-f:]+\])$/ });
-const loopbackUrl = z.url({ hostname: /^(localhost|127(\.\d+){3}|\[::1\])$/ });
 const switchValue = z.stringbool();
 
 /** An empty variable counts as unset. Throws a SettingError for a value that cannot be used. */
@@ -35,7 +35,7 @@ export function readSettings(env: Readonly<Record<string, string | undefined>>):
   };
   const service = (name: keyof typeof DEFAULT_URLS) => {
     const value = url(name) ?? DEFAULT_URLS[name];
-    return offline.data && !loopbackUrl.safeParse(value).success ? null : value;
+    return offline.data && !isLoopback(value) ? null : value;
   };
 
   const tiles = text('SUNNY_TILES');
