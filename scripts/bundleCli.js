@@ -26,21 +26,6 @@ export const bundleCli = () =>
         js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
       },
       logLevel: 'error',
-      plugins: [
-        {
-          name: 'pending',
-          setup(b) {
-            b.onResolve(
-              { filter: /\/(buildDataset|formatReport|buildDemo|download\/download)$/ },
-              (a) =>
-                a.importer.includes('/commands/') &&
-                !fs.existsSync(path.join(a.resolveDir, a.path + '.ts'))
-                  ? { path: a.path, external: true }
-                  : undefined,
-            );
-          },
-        },
-      ],
     });
     fs.writeFileSync(path.join(outdir, 'package.json'), '{ "type": "module" }\n');
   });

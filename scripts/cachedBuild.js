@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { installMissing } from './installMissing.js';
 import { inRoot } from './root.js';
 
 const KEEP_UNUSED_MS = 24 * 60 * 60 * 1000;
@@ -17,6 +18,7 @@ export async function cachedBuild(name, inputs, build) {
   const cache = inRoot('node_modules/.cache/sunny-terraces', name);
   const folder = path.join(cache, fingerprint(inputs));
   if (!fs.existsSync(folder)) {
+    installMissing();
     fs.mkdirSync(cache, { recursive: true });
     removeUnused(cache);
     const draft = fs.mkdtempSync(`${folder}-`);

@@ -16,6 +16,7 @@ program
   .addOption(new Option('--municipality <name>', 'one municipality').conflicts('country'))
   .option('--country', 'the whole of the Netherlands')
   .requiredOption('--out <sources>', 'the folder to fill')
+  .option('--refresh', 'ask again for everything, also what is cached')
   .action(async (options) => (await import('./commands/runDownload')).runDownload(options));
 
 program
@@ -52,3 +53,34 @@ program
   .requiredOption('--date <YYYY-MM-DD>', 'the day')
   .option('--id <id>', 'only this terrace')
   .action(async (file, options) => (await import('./commands/runDay')).runDay(file, options));
+
+const DATASET_HELP = 'the dataset; without it, the one that `ensure` gives';
+
+program
+  .command('serve')
+  .description('serve the web app')
+  .option('--dataset <dataset>', DATASET_HELP)
+  .addOption(
+    new Option('--port <port>', 'the port, or 0 for any free one')
+      .env('PORT')
+      .argParser(wholeNumber(0, 65535))
+      .default(8080),
+  )
+  .option('--host <address>', 'the address to listen on', '127.0.0.1')
+  .action(async (options) => (await import('./commands/runServe')).runServe(options));
+
+program
+  .command('site')
+  .description('write the web app as static files, for any host and any subpath')
+  .option('--dataset <dataset>', DATASET_HELP)
+  .requiredOption('--out <folder>', 'the folder to write into')
+  .action(async (options) => (await import('./commands/runSite')).runSite(options));
+
+program
+  .command('ensure')
+  .summary('make sure of a dataset and print its path')
+  .description(
+    'Prints the path of the first dataset that can be had: SUNNY_DATASET, a build of SUNNY_SOURCES, the real one of last time, a download of Amsterdam, or a made-up demo town.',
+  )
+  .option('--out <dataset>', 'also copy it to this file')
+  .action(async (options) => (await import('./commands/runEnsure')).runEnsure(options));

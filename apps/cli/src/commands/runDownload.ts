@@ -1,5 +1,6 @@
 import { readSettings } from '@sunny/settings';
 import { download } from '../download/download';
+import { formatDownloadReport } from '../download/formatDownloadReport';
 import { UserError } from '../UserError';
 import { withProgress } from '../withProgress';
 
@@ -7,11 +8,15 @@ interface Options {
   municipality?: string;
   country?: true;
   out: string;
+  refresh?: true;
 }
 
-export async function runDownload({ municipality, country, out }: Options): Promise<void> {
+export async function runDownload({ municipality, country, out, refresh }: Options): Promise<void> {
   if (!municipality && !country) throw new UserError('Give --municipality NAME or --country.');
   const area = municipality ? { municipality } : 'country';
   const { services } = readSettings(process.env);
-  await withProgress((progress) => download({ area, out, services, progress }));
+  const report = await withProgress((progress) =>
+    download({ area, out, services, progress, refresh }),
+  );
+  console.log(formatDownloadReport(report));
 }

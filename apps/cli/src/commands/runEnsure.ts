@@ -1,0 +1,13 @@
+import { readSettings } from '@sunny/settings';
+import { readDataset } from '../datasetFile';
+import { ensureDataset } from '../ensure/ensureDataset';
+import { withProgress } from '../withProgress';
+import { writeWhole } from '../writeWhole';
+
+export async function runEnsure({ out }: { out?: string }): Promise<void> {
+  const settings = readSettings(process.env);
+  const file = await withProgress((progress) => ensureDataset(settings, progress));
+  const { json } = await readDataset(file);
+  if (out) await writeWhole(out, JSON.stringify(json));
+  console.log(out ?? file);
+}

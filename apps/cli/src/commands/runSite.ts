@@ -1,0 +1,25 @@
+import { readSettings } from '@sunny/settings';
+import path from 'node:path';
+import { loadSite } from '../site/loadSite';
+import { PAGE, SERVICE_WORKER } from '../site/Site';
+import { UserError } from '../UserError';
+import { writeWhole } from '../writeWhole';
+
+/** These name the other files, so they come last and the folder works at every moment. */
+const LAST = [PAGE, SERVICE_WORKER];
+
+export async function runSite({ dataset, out }: { dataset?: string; out: string }): Promise<void> {
+  const settings = readSettings(process.env);
+  if (settings.tilesFolder) {
+    throw new UserError(
+      `A static site needs a TileJSON URL in SUNNY_TILES, not the folder ${settings.tilesFolder}.`,
+    );
+  }
+  const { site, summary } = await loadSite({
+    ...settings,
+    datasetFile: dataset ?? settings.datasetFile,
+  });
+  const files = [...site].sort(([a], [b]) => LAST.indexOf(a) - LAST.indexOf(b));
+  for (const [name, content] of files) await writeWhole(path.join(out, name), content);
+  console.log(`Wrote the web app with ${summary} to ${out}`);
+}

@@ -1,0 +1,32 @@
+import express, { type Express, type Router } from 'express';
+import { isImmutable, PAGE, type Site } from '../site/Site';
+import { Asset } from './Asset';
+
+const SAFETY_HEADERS = {
+  // The page's own policy has the rest; this directive only works as a header.
+  'Content-Security-Policy': "frame-ancestors 'none'",
+  'Referrer-Policy': 'no-referrer',
+  'X-Content-Type-Options': 'nosniff',
+};
+
+/** Serves the site from memory, so no address can reach another file. */
+export function createApp(site: Site, tiles?: Router): Express {
+  const assets = new Map<string, Asset>();
+  for (const [name, content] of site) {
+    const cacheControl = isImmutable(name) ? 'max-age=31536000, immutable' : 'no-cache';
+    assets.set(`/${name}`, new Asset(name, content, cacheControl));
+  }
+
+  // In production mode Express keeps stack traces out of its replies.
+  const app = express().disable('x-powered-by').set('env', 'production');
+  app.use((_request, response, next) => {
+    response.set(SAFETY_HEADERS);
+    next();
+  });
+  if (tiles) app.use(tiles);
+  return app.get(/.*/, async (request, response) => {
+    const asset = assets.get(request.path === '/' ? `/${PAGE}` : request.path);
+    if (asset) await asset.send(request, response);
+    else response.sendStatus(404);
+  });
+}

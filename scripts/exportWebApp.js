@@ -1,0 +1,75 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { cachedBuild, packageSources } from './cachedBuild.js';
+import { inRoot } from './root.js';
+import { runExpo } from './runExpo.js';
+
+const APP_FILES = ['src', 'public', 'assets', 'index.web.ts', 'serviceWorker.ts'];
+const CONFIG_FILES = ['package.json', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+const INPUTS = [
+  ...[...APP_FILES, ...CONFIG_FILES].map((name) => `apps/mobile/${name}`),
+  ...packageSources(),
+  'package-lock.json',
+  'scripts/exportWebApp.js',
+];
+
+const ICONS = ['favicon.png', 'icon-192.png', 'icon-512.png', 'icon-maskable.png'];
+const MAPLIBRE_FILES = ['maplibre-gl.mjs', 'maplibre-gl-worker.mjs', 'maplibre-gl.css'];
+
+/** Returns a folder with the web app, still without settings or a dataset: `serve` and `site` add those. */
+export const exportWebApp = () =>
+  cachedBuild('web', INPUTS, async (folder) => {
+    await runExpo(['export', '--platform', 'web', '--output-dir', folder], {
+      EXPO_OFFLINE: '1',
+      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+      EXPO_UNSTABLE_TREE_SHAKING: '1',
+    });
+    fs.rmSync(path.join(folder, 'metadata.json'));
+    makeAddressesRelative(folder);
+    copyFiles('apps/mobile/assets', ICONS, path.join(folder, 'icons'));
+    addMapLibre(folder);
+    await addServiceWorker(folder);
+  });
+
+/**
+ * Expo writes addresses from the host's root, or from a base that is fixed at export.
+ * @param {string} folder
+ */
+function makeAddressesRelative(folder) {
+  const scripts = path.join(folder, '_expo/static/js/web');
+  const files = fs.readdirSync(scripts).map((name) => path.join(scripts, name));
+  for (const file of [path.join(folder, 'index.html'), ...files]) {
+    replaceInFile(file, /"\/(_expo|assets)\//g, '"./$1/');
+  }
+}
+
+/**
+ * The version is in the folder's name, so that an old stored copy never serves a newer app.
+ * @param {string} folder
+ */
+function addMapLibre(folder) {
+  const manifest = fs.readFileSync(inRoot('node_modules/maplibre-gl/package.json'), 'utf8');
+  const name = `maplibre-${JSON.parse(manifest).version}`;
+  copyFiles('node_modules/maplibre-gl/dist', MAPLIBRE_FILES, path.join(folder, name));
+  replaceInFile(path.join(folder, 'index.html'), /%MAPLIBRE%/g, name);
+}
+
+/** @param {string} folder */
+async function addServiceWorker(folder) {
+  const { build } = await import('esbuild');
+  await build({
+    entryPoints: [inRoot('apps/mobile/serviceWorker.ts')],
+    outfile: path.join(folder, 'service-worker.js'),
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+  });
+}
+
+/** @type {(from: string, names: string[], to: string) => void} */
+const copyFiles = (from, names, to) =>
+  names.forEach((name) => fs.cpSync(inRoot(from, name), path.join(to, name)));
+
+/** @type {(file: string, pattern: RegExp, replacement: string) => void} */
+const replaceInFile = (file, pattern, replacement) =>
+  fs.writeFileSync(file, fs.readFileSync(file, 'utf8').replace(pattern, replacement));
