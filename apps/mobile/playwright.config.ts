@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './e2e/support/chromiumOptions';
+
+/** Each worker starts its own server on a free port: see e2e/support/test.ts. */
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // WebGL is drawn in software here.
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Amsterdam',
+    // Requests that pass through a service worker are hidden from `page.route`.
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
+});
