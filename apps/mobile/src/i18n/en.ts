@@ -125,7 +125,7 @@ export const en = {
     stayLabel: { sun: 'Sun for at least', shade: 'Shade for at least' },
     anyStay: 'Any',
     stay: (duration: string) => `${duration} or more`,
-    kindLabel: 'Kind of place',
+    kindLabel: 'Only these kinds of place',
     openOnly: 'Open only',
     openOnlyHint: 'Skips places known to be closed. Unknown hours count as open.',
     confirmedOnly: 'Confirmed only',
@@ -138,6 +138,8 @@ export const en = {
 
   lists: {
     nearbyTitle: { sun: 'Sunny near you', shade: 'Shade near you' },
+    nearby: 'Nearby',
+    inView: 'In this area',
     within: 'within 3 km',
     noneNearby: {
       sun: 'No sun on terraces near you at this time',
@@ -166,7 +168,8 @@ export const en = {
     gone: 'No longer listed',
     unknown: 'This terrace is not listed',
     unknownHint: 'It may have closed, or the link is from another version of the data.',
-    timeGone: 'The time in this link is not today or tomorrow. Showing now.',
+    timePassed: 'The time in this link has passed. Showing now.',
+    timeTooFar: 'The time in this link is after tomorrow. Showing now.',
     star: 'Add to favourites',
     unstar: 'Remove from favourites',
     share: 'Share',
@@ -177,9 +180,8 @@ export const en = {
     directions: 'Directions',
     mapsUnavailable: 'Maps unavailable',
     linkFailed: 'The link could not be opened',
-    legend: { cloud: 'Cloud', closed: 'Closed' },
-    bestHours: (spans: string) => `Best hours ${spans}`,
-    bestHoursHint: 'Sun on the terrace and a clear sky',
+    cloud: 'Cloud cover',
+    bestHours: (spans: string) => `Best hours ${spans}: sun and a clear sky`,
     open: 'Open',
     openUntil: (time: string) => `Open until ${time}`,
     closed: 'Closed at this time',
@@ -254,7 +256,6 @@ export const en = {
     changedData: 'Skylines and terrace records are derived from these sources, with changes.',
     mapCredit: 'Map © OpenMapTiles, served by OpenFreeMap',
     osmCredit: 'Map and places © OpenStreetMap contributors',
-    appVersion: (version: string) => `Version ${version}`,
   },
 };
 

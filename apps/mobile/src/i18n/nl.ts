@@ -122,7 +122,7 @@ export const nl: Strings = {
     stayLabel: { sun: 'Zon voor minstens', shade: 'Schaduw voor minstens' },
     anyStay: 'Alles',
     stay: (duration) => `Min. ${duration}`,
-    kindLabel: 'Soort zaak',
+    kindLabel: 'Alleen deze soorten zaken',
     openOnly: 'Alleen open',
     openOnlyHint: 'Slaat zaken over die zeker dicht zijn. Onbekende tijden tellen als open.',
     confirmedOnly: 'Alleen bevestigd',
@@ -135,6 +135,8 @@ export const nl: Strings = {
 
   lists: {
     nearbyTitle: { sun: 'Zon bij jou in de buurt', shade: 'Schaduw in de buurt' },
+    nearby: 'In de buurt',
+    inView: 'In dit gebied',
     within: 'binnen 3 km',
     noneNearby: {
       sun: 'Op dit tijdstip geen zon op terrassen in de buurt',
@@ -163,7 +165,8 @@ export const nl: Strings = {
     gone: 'Staat niet meer in de lijst',
     unknown: 'Dit terras staat niet in de lijst',
     unknownHint: 'Het is misschien gesloten, of de link hoort bij andere gegevens.',
-    timeGone: 'De tijd in deze link is niet vandaag of morgen. Je ziet hoe het nu is.',
+    timePassed: 'De tijd in deze link is voorbij. Je ziet hoe het nu is.',
+    timeTooFar: 'De tijd in deze link is na morgen. Je ziet hoe het nu is.',
     star: 'Toevoegen aan favorieten',
     unstar: 'Verwijderen uit favorieten',
     share: 'Delen',
@@ -176,9 +179,8 @@ export const nl: Strings = {
     directions: 'Route',
     mapsUnavailable: 'Kaarten niet beschikbaar',
     linkFailed: 'De link kon niet worden geopend',
-    legend: { cloud: 'Bewolking', closed: 'Dicht' },
-    bestHours: (spans) => `Beste uren ${spans}`,
-    bestHoursHint: 'Zon op het terras en een heldere lucht',
+    cloud: 'Bewolking',
+    bestHours: (spans) => `Beste uren ${spans}: zon en een heldere lucht`,
     open: 'Open',
     openUntil: (time) => `Open tot ${time}`,
     closed: 'Op dit tijdstip dicht',
@@ -254,6 +256,5 @@ export const nl: Strings = {
     changedData: 'De horizonnen en terrasgegevens zijn met wijzigingen afgeleid van deze bronnen.',
     mapCredit: 'Kaart © OpenMapTiles, geleverd door OpenFreeMap',
     osmCredit: 'Kaart en plaatsen © OpenStreetMap-bijdragers',
-    appVersion: (version) => `Versie ${version}`,
   },
 };

@@ -1,7 +1,10 @@
 const shared = {
   sun: '#FFC21A',
   onSun: '#1C2130',
+  /** The sun behind some cloud. */
+  sunVeiled: '#DCC27E',
   shade: '#8791A5',
+  cloud: '#626B80',
   night: '#3B4256',
   onNight: '#F4F2EC',
   position: '#2F6BEB',
@@ -13,7 +16,13 @@ export const lightColors = {
   sunEdge: '#8A5A00',
   sunWash: '#FFF0C2',
   shadeWash: '#DDE1E9',
+  /** Shade on a day strip, between its night and its sun. */
+  dayShade: '#DDE1E9',
+  /** Daylight whose weather is unknown. */
+  daylight: '#FFE9A8',
   sky: '#E7F3F9',
+  skyline: '#8791A5',
+  sunPath: '#E09B00',
   page: '#FBF8F2',
   card: '#FFFFFF',
   /** The ground of a control on a card. */
@@ -35,11 +44,15 @@ export const darkColors: Colors = {
   sunEdge: '#FFD566',
   sunWash: '#3D3316',
   shadeWash: '#2F3648',
-  sky: '#1A2B3F',
+  dayShade: '#8791A5',
+  daylight: '#B9A468',
+  sky: '#2B4A6B',
+  skyline: '#12151F',
+  sunPath: '#FFC21A',
   page: '#12151F',
   card: '#1E2331',
-  well: '#12151F',
-  raised: '#3B4256',
+  well: '#292F40',
+  raised: '#4A5269',
   line: '#2F3648',
   text: '#F4F2EC',
   quietText: '#A9B0C2',

@@ -1,0 +1,68 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ClockProvider } from './contexts/ClockContext';
+import { DatasetProvider } from './contexts/DatasetContext';
+import { LanguageProvider } from './contexts/LanguageContext';
+import { LayoutProvider } from './contexts/LayoutContext';
+import { LocationProvider } from './contexts/LocationContext';
+import { ThemeProvider, useTheme } from './contexts/ThemeContext';
+import { ToastProvider } from './contexts/ToastContext';
+import { useStartAtPosition } from './hooks/useStartAtPosition';
+import { useWidgetSync } from './hooks/useWidgetSync';
+import { AppNotices } from './navigation/AppNotices';
+import { Navigation } from './navigation/Navigation';
+import { CrashPage } from './pages/Crash/CrashPage';
+import { StartPage } from './pages/Start/StartPage';
+import { StoreProvider } from './store/StoreProvider';
+
+export function App() {
+  return (
+    <StoreProvider>
+      <ClockProvider>
+        <ThemeProvider>
+          <LanguageProvider>
+            <Window>
+              <DatasetProvider fallback={(state) => <StartPage {...state} />}>
+                <LocationProvider>
+                  <Background />
+                  <LayoutProvider>
+                    <ToastProvider>
+                      <AppNotices>
+                        <Navigation />
+                      </AppNotices>
+                    </ToastProvider>
+                  </LayoutProvider>
+                </LocationProvider>
+              </DatasetProvider>
+            </Window>
+          </LanguageProvider>
+        </ThemeProvider>
+      </ClockProvider>
+    </StoreProvider>
+  );
+}
+
+function Window({ children }: { children: ReactNode }) {
+  const { colors } = useTheme();
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <View role="main" style={{ flex: 1, backgroundColor: colors.page }}>
+          <ErrorBoundary FallbackComponent={CrashPage}>{children}</ErrorBoundary>
+        </View>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Work that draws nothing, kept apart so that it redraws nothing either. */
+function Background() {
+  useWidgetSync();
+  useStartAtPosition();
+  return null;
+}

@@ -1,0 +1,28 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/tokens';
+
+const Gap = () => <View style={styles.gap} />;
+
+// The rows are replaced as the time changes, so there is no row to hold in place.
+const UNANCHORED = { disabled: true };
+
+/** A page's scrolling list of cards. */
+export function CardList<Item>(props: FlashListProps<Item>) {
+  return (
+    <FlashList
+      {...props}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={UNANCHORED}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: space.md },
+  header: { paddingBottom: space.md },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useLayout } from '../../contexts/LayoutContext';
+import { useLocation } from '../../contexts/LocationContext';
+import { useMoment } from '../../hooks/useMoment';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
+import { mapMoved } from '../../store/viewSlice';
+import { TerraceMap } from '../TerraceMap';
+import type { TerraceMapProps } from '../TerraceMap/types';
+
+/** The map, tied to the chosen time, the filters and the user's position. */
+export function LiveMap({ insets, selectedId }: Pick<TerraceMapProps, 'insets' | 'selectedId'>) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { atMs } = useMoment();
+  const { position } = useLocation();
+  const { reportMapUnavailable } = useLayout();
+  const filters = useAppSelector((state) => state.filters);
+  const target = useAppSelector((state) => state.view.target);
+  const [atStart] = useState(() => {
+    const { mapCenter, zoom } = store.getState().view;
+    return { camera: { center: mapCenter, zoom }, target };
+  });
+  const onSettled = useCallback<TerraceMapProps['onSettled']>(
+    (view) => void dispatch(mapMoved(view)),
+    [dispatch],
+  );
+  const onPressTerrace = useCallback(
+    (terraceId: string) => navigation.navigate('Terrace', { terraceId }, { pop: true }),
+    [navigation],
+  );
+  return (
+    <TerraceMap
+      atMs={atMs}
+      filters={filters}
+      initialCamera={atStart.camera}
+      // A target from before this map was drawn is part of its first camera already.
+      target={target === atStart.target ? null : target}
+      userPosition={position}
+      selectedId={selectedId}
+      insets={insets}
+      onSettled={onSettled}
+      onPressTerrace={onPressTerrace}
+      onPressMap={Keyboard.dismiss}
+      onUnavailable={reportMapUnavailable}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useStrings } from '../../contexts/LanguageContext';
+import { useLocation } from '../../contexts/LocationContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import { useAppDispatch } from '../../store/hooks';
+import { mapSentTo } from '../../store/viewSlice';
+import { ZOOM } from '../../theme/zoom';
+import { IconButton } from '../IconButton';
+
+export function LocateButton() {
+  const strings = useStrings();
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const { status, locate } = useLocation();
+
+  async function goToPosition() {
+    const center = await locate();
+    if (center) dispatch(mapSentTo({ center, zoom: ZOOM.street }));
+    else showToast({ text: strings.location[status === 'denied' ? 'denied' : 'failed'] });
+  }
+
+  return (
+    <IconButton
+      isFloating
+      icon="navigate"
+      label={strings.map.locate}
+      fill={status === 'locating' ? 'shade' : undefined}
+      onPress={goToPosition}
+    />
+  );
+}

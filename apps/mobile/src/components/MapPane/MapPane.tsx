@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useLayout } from '../../contexts/LayoutContext';
+import { space } from '../../theme/tokens';
+import { FilterChips } from '../FilterChips';
+import { IconButton } from '../IconButton';
+import { NearMeButton } from '../NearMeButton';
+import { PlaceSearch } from '../PlaceSearch/PlaceSearch';
+import { TimeBar } from '../TimeBar/TimeBar';
+import { CloudBadge } from './CloudBadge';
+import { LiveMap } from './LiveMap';
+import { LocateButton } from './LocateButton';
+import { LocationBanner } from './LocationBanner';
+import { SunDial } from './SunDial';
+
+/** The search field and one row of chips. */
+const TOP_CONTROLS_HEIGHT = 108;
+
+/** The map with its controls. Beside the pages it leaves search and filters to the list there. */
+export function MapPane({ selectedId }: { selectedId?: string }) {
+  const navigation = useNavigation();
+  const strings = useStrings();
+  const { top: safeTop } = useSafeAreaInsets();
+  const isWholePage = useLayout().map === 'page';
+  const [dockHeight, setDockHeight] = useState(0);
+  const insets = useMemo(
+    () =>
+      isWholePage
+        ? { top: safeTop + TOP_CONTROLS_HEIGHT, bottom: dockHeight }
+        : { top: safeTop, bottom: 0 },
+    [isWholePage, safeTop, dockHeight],
+  );
+  const signs = (
+    <>
+      <LocationBanner />
+      <View style={styles.sky}>
+        <CloudBadge />
+        <SunDial />
+      </View>
+    </>
+  );
+  return (
+    <View style={styles.pane}>
+      <LiveMap insets={insets} selectedId={selectedId} />
+      <View style={[styles.controls, { paddingTop: safeTop + space.md }]}>
+        <View style={[styles.top, !isWholePage && styles.corner]}>
+          {isWholePage ? (
+            <PlaceSearch>
+              <FilterChips />
+              {signs}
+            </PlaceSearch>
+          ) : (
+            signs
+          )}
+        </View>
+        <View
+          onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
+          style={[styles.dock, !isWholePage && styles.raised]}
+        >
+          <View style={styles.buttons}>
+            {isWholePage ? (
+              <IconButton
+                isFloating
+                icon="list"
+                label={strings.map.list}
+                onPress={() => navigation.navigate('List')}
+              />
+            ) : (
+              <View style={styles.gap} />
+            )}
+            <NearMeButton />
+            <LocateButton />
+          </View>
+          <TimeBar />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const overMap = { pointerEvents: 'box-none' } as const;
+const column = { ...overMap, flexShrink: 1, width: '100%', maxWidth: 520, gap: space.sm } as const;
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  controls: {
+    ...overMap,
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  top: { ...column, paddingHorizontal: space.md },
+  corner: { alignSelf: 'flex-end' },
+  sky: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, pointerEvents: 'none' },
+  dock: { ...column, minHeight: 180, padding: space.sm, paddingTop: 0, gap: space.md },
+  raised: { paddingBottom: 32 },
+  buttons: {
+    ...overMap,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+  },
+  gap: { width: 48 },
+});

@@ -1,0 +1,59 @@
+import { sunPosition } from '@sunny/sun';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useMoment } from '../../hooks/useMoment';
+import { describeSunPosition } from '../../i18n/describeSunPosition';
+import { useAppSelector } from '../../store/hooks';
+import { radius, shadow } from '../../theme/tokens';
+import { Icon } from '../Icon';
+
+const SIZE = 48;
+const SUN_SIZE = 14;
+
+/** Where the sun stands, with north up as on the map: the sun on the rim and a shadow opposite. */
+export function SunDial() {
+  const strings = useStrings();
+  const { colors } = useTheme();
+  const place = useAppSelector((state) => state.view.mapCenter);
+  const sun = sunPosition(useMoment().atMs, place);
+  const isUp = sun.elevationDeg > 0;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeSunPosition(sun, strings)}
+      style={[styles.dial, { backgroundColor: isUp ? colors.card : colors.night }]}
+    >
+      {isUp ? (
+        <View style={[styles.hand, { transform: [{ rotate: `${sun.azimuthDeg}deg` }] }]}>
+          <View style={[styles.ring, { borderColor: colors.line }]} />
+          <View style={[styles.shadow, { backgroundColor: colors.shade }]} />
+          <View style={[styles.post, { backgroundColor: colors.text }]} />
+          <View
+            style={[styles.sun, { backgroundColor: colors.sun, borderColor: colors.sunEdge }]}
+          />
+        </View>
+      ) : (
+        <Icon name="moon" size={20} tone="onNight" />
+      )}
+    </View>
+  );
+}
+
+const round = { position: 'absolute', borderRadius: radius.pill } as const;
+const centred = {
+  width: SIZE,
+  height: SIZE,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
+
+const styles = StyleSheet.create({
+  dial: { ...centred, marginLeft: 'auto', borderRadius: radius.pill, boxShadow: shadow.floating },
+  hand: centred,
+  ring: { ...round, width: 32, height: 32, borderWidth: 1.5 },
+  shadow: { ...round, top: SIZE / 2 - 2, width: 5, height: 15 },
+  post: { ...round, width: 7, height: 7 },
+  sun: { ...round, top: 2, width: SUN_SIZE, height: SUN_SIZE, borderWidth: 1 },
+});

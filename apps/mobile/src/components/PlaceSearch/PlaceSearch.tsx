@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAppDispatch } from '../../store/hooks';
+import { mapSentTo } from '../../store/viewSlice';
+import { space } from '../../theme/tokens';
+import { FiltersButton } from '../FiltersButton';
+import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
+import { useSearchResults, type SearchResult } from './useSearchResults';
+
+/** The search field with the filters button. While there is text, results stand in for the children. */
+export function PlaceSearch({ children }: { children: ReactNode }) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [text, setText] = useState('');
+  const search = useSearchResults(text);
+
+  function choose({ camera, terraceId }: SearchResult) {
+    setText('');
+    Keyboard.dismiss();
+    dispatch(mapSentTo(camera));
+    if (terraceId) navigation.navigate('Terrace', { terraceId });
+  }
+
+  const [first] = search.results;
+  return (
+    <View style={styles.search}>
+      <View style={styles.bar}>
+        <SearchField text={text} onChange={setText} onSubmit={() => first && choose(first)} />
+        <FiltersButton isFloating />
+      </View>
+      {text.trim() ? <SearchResults {...search} onChoose={choose} /> : children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flexShrink: 1, gap: space.xs, pointerEvents: 'box-none' },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm, pointerEvents: 'box-none' },
+});

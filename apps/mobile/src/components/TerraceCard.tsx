@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Terrace } from '@sunny/terraces';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../contexts/LanguageContext';
+import { describeDoubts } from '../i18n/describeDoubts';
+import { joinFacts } from '../i18n/joinFacts';
+import { space } from '../theme/tokens';
+import { Card } from './Card';
+import { DayStrip } from './DayStrip/DayStrip';
+import { Spread } from './Spread';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  terrace: Terrace;
+  atMs: number;
+  /** Stands to the right of the name. */
+  corner: ReactNode;
+  /** The line under the strip. */
+  children: ReactNode;
+}
+
+/** A terrace in a list, which opens its page. */
+export function TerraceCard({ terrace, atMs, corner, children }: Props) {
+  const navigation = useNavigation();
+  const strings = useStrings();
+  const doubts = describeDoubts(terrace, strings);
+  return (
+    <Touchable
+      testID="terrace-row"
+      onPress={() => navigation.navigate('Terrace', { terraceId: terrace.id })}
+    >
+      <Card>
+        <View>
+          <View style={styles.head}>
+            <Text variant="heading" numberOfLines={3} style={styles.name}>
+              {terrace.name}
+            </Text>
+            {corner}
+          </View>
+          <Text variant="small" tone="quietText">
+            {joinFacts(
+              strings.categories[terrace.category],
+              terrace.address ?? terrace.municipality,
+            )}
+          </Text>
+        </View>
+        <DayStrip terrace={terrace} atMs={atMs} />
+        <Spread>{children}</Spread>
+        {doubts !== '' && (
+          <Text variant="caption" tone="quietText">
+            {doubts}
+          </Text>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  name: { flex: 1 },
+});

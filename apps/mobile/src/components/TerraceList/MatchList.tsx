@@ -1,0 +1,24 @@
+import type { Filters, ListResult } from '@sunny/terraces';
+import type { ReactElement } from 'react';
+import { CardList } from '../CardList';
+import { MatchCard } from './MatchCard';
+
+interface Props {
+  result: ListResult;
+  atMs: number;
+  mode: Filters['mode'];
+  header: ReactElement;
+  empty: ReactElement | null;
+}
+
+export function MatchList({ result, atMs, mode, header, empty }: Props) {
+  return (
+    <CardList
+      data={result.state === 'ok' ? result.matches : []}
+      keyExtractor={(match) => match.terrace.id}
+      renderItem={({ item }) => <MatchCard match={item} atMs={atMs} mode={mode} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { addDays, formatTime, wallClock, type LatLon } from '@sunny/sun';
+import { firstSunNear } from '@sunny/terraces';
+import { useMemo } from 'react';
+import { useNow } from '../../contexts/ClockContext';
+import { useDataset } from '../../contexts/DatasetContext';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useMoment } from '../../hooks/useMoment';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { momentChosen } from '../../store/viewSlice';
+import type { Action } from '../Button';
+import { EmptyState } from '../EmptyState';
+
+interface Props {
+  place: LatLon;
+  remedy?: { hint: string; action: Action };
+}
+
+/** Says that the sun is down, and offers the first sun of the coming morning. */
+export function SunDown({ place, remedy }: Props) {
+  const strings = useStrings();
+  const dataset = useDataset();
+  const dispatch = useAppDispatch();
+  const filters = useAppSelector((state) => state.filters);
+  const today = wallClock(useNow()).date;
+  const moment = useMoment();
+  const day = moment.day === 'today' && moment.minuteOfDay < 12 * 60 ? 'today' : 'tomorrow';
+  const firstSunMs = useMemo(() => {
+    const date = day === 'today' ? today : addDays(today, 1);
+    return firstSunNear(dataset, place, date, { ...filters, mode: 'sun' });
+  }, [dataset, place, day, today, filters]);
+
+  const actions = remedy ? [remedy.action] : [];
+  if (firstSunMs !== null) {
+    actions.unshift({
+      icon: 'sunrise',
+      label: strings.lists.firstSun(day, formatTime(firstSunMs)),
+      onPress: () => dispatch(momentChosen(firstSunMs)),
+    });
+  }
+  return <EmptyState icon="moon" title={strings.sun.down} hint={remedy?.hint} actions={actions} />;
+}

@@ -1,0 +1,36 @@
+import { SLIDER } from '../../store/viewSlice';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { THUMB_SIZE, type SliderInputProps } from './types';
+
+const THUMB = `appearance: none; box-sizing: border-box; width: ${THUMB_SIZE}px; height: ${THUMB_SIZE}px;
+  border: 1px solid rgba(28, 33, 48, 0.3); border-radius: 50%; background: #fff;
+  box-shadow: 0 1px 5px rgba(18, 21, 31, 0.35);`;
+
+// A browser drops a whole rule that names another browser's thumb, so each has its own.
+const CSS = `
+.time-slider { appearance: none; position: relative; width: 100%; height: ${TOUCH_SIZE}px; margin: 0;
+  border-radius: ${TOUCH_SIZE}px; background: none; cursor: pointer; touch-action: pan-y; }
+.time-slider::-webkit-slider-thumb { ${THUMB} }
+.time-slider::-moz-range-thumb { ${THUMB} }`;
+
+/** The browser's own range input, since the community slider ignores the keyboard on the web. */
+export function SliderInput({ minute, label, spokenValue, onChange }: SliderInputProps) {
+  return (
+    <>
+      <style href="time-slider" precedence="default">
+        {CSS}
+      </style>
+      <input
+        className="time-slider"
+        type="range"
+        aria-label={label}
+        aria-valuetext={spokenValue}
+        min={SLIDER.firstMinute}
+        max={SLIDER.lastMinute}
+        step={SLIDER.stepMinutes}
+        value={minute}
+        onChange={(event) => onChange(event.target.valueAsNumber)}
+      />
+    </>
+  );
+}

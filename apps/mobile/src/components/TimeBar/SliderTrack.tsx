@@ -1,0 +1,59 @@
+import { instantOf, sunPosition, type DateKey, type LatLon } from '@sunny/sun';
+import { hourAt, skyOf, type Forecast } from '@sunny/weather';
+import { memo, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useTheme } from '../../contexts/ThemeContext';
+import { SLIDER } from '../../store/viewSlice';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { THUMB_SIZE } from './types';
+
+const HEIGHT = 10;
+const STEPS = (SLIDER.lastMinute - SLIDER.firstMinute) / SLIDER.stepMinutes;
+
+interface Props {
+  date: DateKey;
+  place: LatLon;
+  forecast: Forecast | null;
+}
+
+/** The day under the thumb: yellow for a clear sky, grey for cloud, dark for night. */
+export const SliderTrack = memo(function SliderTrack({ date, place, forecast }: Props) {
+  const { colors } = useTheme();
+  const id = useId();
+  const skyColors = {
+    clear: colors.sun,
+    partly: colors.sunVeiled,
+    cloudy: colors.shade,
+    unknown: colors.daylight,
+  };
+  const stops = Array.from({ length: STEPS + 1 }, (_, step) => {
+    const atMs = instantOf(date, SLIDER.firstMinute + step * SLIDER.stepMinutes);
+    if (sunPosition(atMs, place).elevationDeg <= 0) return colors.night;
+    return skyColors[skyOf(hourAt(forecast, atMs)?.cloudCoverPct ?? null)];
+  });
+  return (
+    <View aria-hidden testID="slider-track" style={styles.track}>
+      <Svg width="100%" height={HEIGHT}>
+        <Defs>
+          <LinearGradient id={id}>
+            {stops.map((color, step) => (
+              <Stop key={step} offset={step / STEPS} stopColor={color} />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={`url(#${id})`} />
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The thumb's centre travels between these edges.
+  track: {
+    position: 'absolute',
+    top: (TOUCH_SIZE - HEIGHT) / 2,
+    left: THUMB_SIZE / 2,
+    right: THUMB_SIZE / 2,
+  },
+});

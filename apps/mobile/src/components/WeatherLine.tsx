@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../contexts/ClockContext';
+import { useStrings } from '../contexts/LanguageContext';
+import type { useForecast } from '../hooks/useForecast';
+import { useMoment } from '../hooks/useMoment';
+import { describeAge, describeSky, describeWindAndRain } from '../i18n/describeWeather';
+import { joinFacts } from '../i18n/joinFacts';
+import { space, TOUCH_SIZE } from '../theme/tokens';
+import { ExternalLink } from './ExternalLink';
+import { Spread } from './Spread';
+import { Text } from './Text';
+
+export const OPEN_METEO_URL = 'https://open-meteo.com/';
+
+/** The chosen hour's weather, its age, and the link that its licence asks for beside it. */
+export function WeatherLine({ weather }: { weather: ReturnType<typeof useForecast> }) {
+  const strings = useStrings();
+  const nowMs = useNow();
+  const { atMs } = useMoment();
+  const { status, forecast, isStale } = weather;
+  if (!forecast) {
+    return <Lines now={strings.weather[status === 'loading' ? 'loading' : 'unavailable']} />;
+  }
+  const sky = describeSky(forecast, atMs, strings) ?? strings.weather.unavailable;
+  return (
+    <Lines
+      now={joinFacts(sky, describeWindAndRain(forecast, atMs, strings))}
+      age={joinFacts(describeAge(forecast, nowMs, strings), isStale && strings.weather.stale)}
+    />
+  );
+}
+
+const Lines = memo(function Lines({ now, age }: { now: string; age?: string }) {
+  return (
+    <Spread style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="caption" tone={age ? 'text' : 'quietText'}>
+          {now}
+        </Text>
+        {age && (
+          <Text variant="caption" tone="quietText">
+            {age}
+          </Text>
+        )}
+      </View>
+      {age && <ExternalLink url={OPEN_METEO_URL}>Open-Meteo</ExternalLink>}
+    </Spread>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_SIZE, alignContent: 'center', columnGap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170, paddingVertical: space.xs },
+});

@@ -1,0 +1,30 @@
+import { AMSTERDAM, distanceBetween, boxHolds } from '@sunny/terraces';
+import { useEffect, useRef } from 'react';
+import { useDataset } from '../contexts/DatasetContext';
+import { useLocation } from '../contexts/LocationContext';
+import { useAppStore } from '../store/hooks';
+import { mapSentTo } from '../store/viewSlice';
+import { ZOOM } from '../theme/zoom';
+
+/** A map that has drifted less than this from where it starts counts as untouched. */
+const UNTOUCHED_M = 150;
+
+/** Sends the map to the user's first position, unless it was moved already or has no data there. */
+export function useStartAtPosition(): void {
+  const store = useAppStore();
+  const { bbox } = useDataset().info;
+  const { position } = useLocation();
+  const isDone = useRef(false);
+  useEffect(() => {
+    if (!position || isDone.current) return;
+    isDone.current = true;
+    const { target, mapCenter } = store.getState().view;
+    if (
+      !target &&
+      distanceBetween(mapCenter, AMSTERDAM) < UNTOUCHED_M &&
+      boxHolds(bbox, position)
+    ) {
+      store.dispatch(mapSentTo({ center: position, zoom: ZOOM.street }));
+    }
+  }, [position, bbox, store]);
+}

@@ -1,0 +1,11 @@
+import type { DateKey } from '@sunny/sun';
+import type { Strings } from './en';
+
+const STYLES = {
+  short: { day: 'numeric', month: 'short', timeZone: 'UTC' },
+  long: { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' },
+} as const;
+
+/** A calendar date in words. It is parsed and printed in UTC, so the device's zone cannot shift it. */
+export const formatDate = (date: DateKey, style: keyof typeof STYLES, { locale }: Strings) =>
+  new Date(date).toLocaleDateString(locale, STYLES[style]);

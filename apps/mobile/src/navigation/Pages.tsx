@@ -1,0 +1,39 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useDataset } from '../contexts/DatasetContext';
+import { useStrings } from '../contexts/LanguageContext';
+import { FiltersPage } from '../pages/Filters/FiltersPage';
+import { ListPage } from '../pages/List/ListPage';
+import { NearbyPage } from '../pages/Nearby/NearbyPage';
+import { TerracePage } from '../pages/Terrace/TerracePage';
+import type { StackRoutes } from '../types/routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function Pages() {
+  const strings = useStrings();
+  const dataset = useDataset();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen
+        name="Nearby"
+        component={NearbyPage}
+        options={{ title: strings.lists.nearby }}
+      />
+      <Stack.Screen name="List" component={ListPage} options={{ title: strings.lists.inView }} />
+      <Stack.Screen
+        name="Filters"
+        component={FiltersPage}
+        options={{ title: strings.filters.title }}
+      />
+      <Stack.Screen
+        name="Terrace"
+        component={TerracePage}
+        options={({ route }) => ({ title: dataset.byId(route.params.terraceId)?.name })}
+      />
+    </Stack.Navigator>
+  );
+}

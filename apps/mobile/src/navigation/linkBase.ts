@@ -1,0 +1,4 @@
+import { APP_LINK } from '@sunny/terraces';
+
+/** What a page's query is appended to. */
+export const linkBase = (): string => APP_LINK;

@@ -1,0 +1,1 @@
+export const linkBase = (): string => window.location.pathname;

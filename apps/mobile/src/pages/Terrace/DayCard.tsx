@@ -1,0 +1,63 @@
+import { sunIntervals } from '@sunny/sun';
+import { closedSpans, type Terrace } from '@sunny/terraces';
+import { bestHours, type Forecast } from '@sunny/weather';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { DayStrip } from '../../components/DayStrip/DayStrip';
+import { IconLine } from '../../components/IconLine';
+import { Text } from '../../components/Text';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useMoment } from '../../hooks/useMoment';
+import { describeIntervals } from '../../i18n/describeIntervals';
+import { formatSpan } from '../../i18n/formatSpan';
+import { space } from '../../theme/tokens';
+import { CloudLayer } from './CloudLayer';
+import { StripAxis } from './StripAxis';
+import { StripLegend } from './StripLegend';
+
+/** The chosen day on this terrace: its strip, every interval, and the best hours. */
+export function DayCard({ terrace, forecast }: { terrace: Terrace; forecast: Forecast | null }) {
+  const strings = useStrings();
+  const { atMs, date } = useMoment();
+  const { lines, closed, best } = useMemo(() => {
+    const intervals = sunIntervals(terrace, date);
+    return {
+      lines: describeIntervals(intervals, strings),
+      closed: closedSpans(terrace, date),
+      best: forecast ? bestHours(intervals, forecast) : [],
+    };
+  }, [terrace, date, forecast, strings]);
+  const closedLine =
+    closed.length > 0 ? [strings.terrace.closedDuring(closed.map(formatSpan).join(', '))] : [];
+  return (
+    <Card>
+      <View>
+        <DayStrip
+          terrace={terrace}
+          atMs={atMs}
+          height={40}
+          label={[...lines, ...closedLine].join('. ')}
+        >
+          {forecast && <CloudLayer forecast={forecast} date={date} />}
+        </DayStrip>
+        <StripAxis date={date} closed={closed} />
+      </View>
+      <View style={styles.lines}>
+        {lines.map((line) => (
+          <Text key={line} variant="strong">
+            {line}
+          </Text>
+        ))}
+      </View>
+      {best.length > 0 && (
+        <IconLine icon="sparkles" iconSize={16} variant="label" tone="sunText">
+          {strings.terrace.bestHours(best.map(formatSpan).join(', '))}
+        </IconLine>
+      )}
+      <StripLegend hasCloud={forecast !== null} closed={closedLine[0]} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: space.xs } });

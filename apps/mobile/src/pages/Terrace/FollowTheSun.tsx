@@ -1,0 +1,61 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { formatTime } from '@sunny/sun';
+import {
+  DEFAULT_FILTERS,
+  findNearby,
+  walkingMinutes,
+  type Filters,
+  type Terrace,
+} from '@sunny/terraces';
+import { memo, useDeferredValue } from 'react';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useDataset } from '../../contexts/DatasetContext';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useMoment } from '../../hooks/useMoment';
+import { describeDoubts } from '../../i18n/describeDoubts';
+import { joinFacts } from '../../i18n/joinFacts';
+import { comingSun } from './comingSun';
+
+/** Less sun than this is not worth the walk. The user's own filters are out of sight here, so they do not apply. */
+const WORTH_THE_WALK: Filters = { ...DEFAULT_FILTERS, minStayMinutes: 30 };
+
+/** Where to go when this terrace's sun ends, or at once if it has none left. */
+export function FollowTheSun({ terrace }: { terrace: Terrace }) {
+  const { atMs } = useMoment();
+  const leaveMs = useDeferredValue(comingSun(terrace, atMs)?.endMs ?? atMs);
+  return <Suggestions from={terrace} atMs={leaveMs} />;
+}
+
+const Suggestions = memo(function Suggestions({ from, atMs }: { from: Terrace; atMs: number }) {
+  const strings = useStrings();
+  const navigation = useNavigation();
+  const result = findNearby(useDataset(), {
+    from,
+    atMs,
+    filters: WORTH_THE_WALK,
+    exceptId: from.id,
+  });
+  if (result.state !== 'ok') return null;
+  return (
+    <Section title={strings.terrace.follow}>
+      <Text variant="small">{strings.terrace.followHint(formatTime(atMs))}</Text>
+      {result.matches.map(({ terrace, distanceM, untilMs }) => (
+        <Row
+          key={terrace.id}
+          icon="sun"
+          label={terrace.name}
+          detail={joinFacts(
+            strings.terrace.walk(strings.time.duration(walkingMinutes(distanceM))),
+            strings.sun.until.sun(formatTime(untilMs)),
+            describeDoubts(terrace, strings),
+          )}
+          onPress={() =>
+            navigation.dispatch(StackActions.push('Terrace', { terraceId: terrace.id }))
+          }
+        />
+      ))}
+    </Section>
+  );
+});

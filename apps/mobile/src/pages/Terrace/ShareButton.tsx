@@ -1,0 +1,25 @@
+import { sunIntervals } from '@sunny/sun';
+import type { Terrace } from '@sunny/terraces';
+import { IconButton } from '../../components/IconButton';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useShowToast } from '../../contexts/ToastContext';
+import { useMoment } from '../../hooks/useMoment';
+import { formatSpan } from '../../i18n/formatSpan';
+import { shareText } from '../../services/share';
+import { comingSun } from './comingSun';
+
+export function ShareButton({ terrace }: { terrace: Terrace }) {
+  const { terrace: words } = useStrings();
+  const showToast = useShowToast();
+  const { atMs, date, day } = useMoment();
+
+  async function share() {
+    const interval = comingSun(terrace, atMs) ?? sunIntervals(terrace, date).at(-1);
+    const text = words.shareText(terrace.name, interval ? formatSpan(interval) : null, day);
+    const outcome = await shareText({ text, terrace, atMs });
+    if (outcome === 'copied') showToast({ text: words.copied });
+    if (outcome === 'failed') showToast({ text: words.shareFailed });
+  }
+
+  return <IconButton icon="share" label={words.share} onPress={share} />;
+}

@@ -1,0 +1,86 @@
+import { formatTime, stateUntil, sunStateAt } from '@sunny/sun';
+import { closesAt, openState, type Terrace } from '@sunny/terraces';
+import type { Forecast } from '@sunny/weather';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconLine } from '../../components/IconLine';
+import { Text } from '../../components/Text';
+import { useStrings } from '../../contexts/LanguageContext';
+import { useMoment } from '../../hooks/useMoment';
+import { describeSky } from '../../i18n/describeWeather';
+import type { Strings } from '../../i18n/en';
+import { joinFacts } from '../../i18n/joinFacts';
+import { useAppSelector } from '../../store/hooks';
+import { space } from '../../theme/tokens';
+import { comingSun } from './comingSun';
+
+const LOOKS = {
+  sunny: { icon: 'sun', ground: 'sunWash', tone: 'text' },
+  shade: { icon: 'shade', ground: 'shadeWash', tone: 'text' },
+  night: { icon: 'moon', ground: 'night', tone: 'onNight' },
+} as const;
+
+/** Sun or shade and open or closed, at the chosen time. */
+export function StateCard({ terrace, forecast }: { terrace: Terrace; forecast: Forecast | null }) {
+  const strings = useStrings();
+  const { sun, time } = strings;
+  const { atMs, day } = useMoment();
+  const wantsShade = useAppSelector((state) => state.filters.mode === 'shade');
+  const state = sunStateAt(terrace, atMs);
+  const { icon, ground, tone } = LOOKS[state];
+  const untilMs = stateUntil(terrace, atMs);
+  const coming = comingSun(terrace, atMs);
+
+  let headline = sun.down;
+  if (untilMs !== null && state === 'sunny') headline = sun.inSunUntil(formatTime(untilMs));
+  else if (untilMs !== null)
+    headline = wantsShade ? sun.inShadeUntil(formatTime(untilMs)) : sun.inShade;
+
+  const hours = describeHours(terrace, atMs, coming?.endMs, strings);
+  return (
+    <Card ground={ground} testID="terrace-state" style={styles.card}>
+      <IconLine icon={icon} iconSize={22} variant="heading" tone={tone}>
+        {headline}
+      </IconLine>
+      <Text variant="small" tone={tone}>
+        {joinFacts(
+          time.moment(day, formatTime(atMs)),
+          state === 'sunny'
+            ? describeSky(forecast, atMs, strings)
+            : coming
+              ? sun.from(coming.start)
+              : sun.noMore[day],
+        )}
+      </Text>
+      <IconLine
+        icon={hours.isWarning ? 'warning' : 'clock'}
+        iconSize={16}
+        variant={hours.isWarning ? 'label' : 'small'}
+        tone={tone}
+      >
+        {hours.text}
+      </IconLine>
+    </Card>
+  );
+}
+
+function describeHours(
+  terrace: Terrace,
+  atMs: number,
+  sunEndMs: number | undefined,
+  { terrace: words }: Strings,
+) {
+  const state = openState(terrace, atMs);
+  if (state === 'closed') return { text: words.closed, isWarning: true };
+  const closingMs = closesAt(terrace, atMs);
+  if (closingMs !== null && sunEndMs !== undefined && closingMs < sunEndMs) {
+    return { text: words.closesEarly(formatTime(closingMs)), isWarning: true };
+  }
+  if (state === 'unknown') return { text: words.hoursUnknown, isWarning: false };
+  return {
+    text: closingMs === null ? words.open : words.openUntil(formatTime(closingMs)),
+    isWarning: false,
+  };
+}
+
+const styles = StyleSheet.create({ card: { gap: space.xs, boxShadow: 'none' } });
