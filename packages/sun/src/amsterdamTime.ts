@@ -41,12 +41,19 @@ function offsetByEuRule(epochMs: number): number {
   return epochMs >= changeIn(2) && epochMs < changeIn(9) ? 120 : 60;
 }
 
+/** A date whose UTC fields show Amsterdam's clock. */
+const wallDate = (epochMs: number) => new Date(epochMs + offsetMinutesAt(epochMs) * MINUTE_MS);
+const minuteOfDayOf = (wall: Date) => wall.getUTCHours() * 60 + wall.getUTCMinutes();
+
 export function wallClock(epochMs: number): { date: DateKey; minuteOfDay: number } {
-  const wall = new Date(epochMs + offsetMinutesAt(epochMs) * MINUTE_MS);
-  return {
-    date: wall.toISOString().slice(0, 10),
-    minuteOfDay: wall.getUTCHours() * 60 + wall.getUTCMinutes(),
-  };
+  const wall = wallDate(epochMs);
+  return { date: wall.toISOString().slice(0, 10), minuteOfDay: minuteOfDayOf(wall) };
+}
+
+/** Wall-clock minutes since Monday 00:00. */
+export function minuteOfWeekAt(epochMs: number): number {
+  const wall = wallDate(epochMs);
+  return ((wall.getUTCDay() + 6) % 7) * MINUTES_PER_DAY + minuteOfDayOf(wall);
 }
 
 /**

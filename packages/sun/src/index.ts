@@ -3,6 +3,7 @@ export {
   instantOf,
   isDateKey,
   MINUTE_MS,
+  minuteOfWeekAt,
   MINUTES_PER_DAY,
   offsetMinutesAt,
   wallClock,
@@ -11,7 +12,14 @@ export {
 } from './amsterdamTime';
 export { formatClock, formatDuration, formatTime } from './formatTime';
 export { BIN_WIDTH_DEG, HORIZON_BINS, horizonAt } from './horizon';
-export { daylight, nextSun, shadeIntervals, sunIntervals, type SunInterval } from './intervals';
+export {
+  daylight,
+  intervalsWhere,
+  nextSun,
+  shadeIntervals,
+  sunIntervals,
+  type SunInterval,
+} from './intervals';
 export {
   daySpan,
   firstSampleWhere,
@@ -21,5 +29,13 @@ export {
   SAMPLE_MS,
   type Span,
 } from './samples';
+export { sunOverArea, type AreaSun } from './sunOverArea';
 export { sunPosition, type LatLon, type SunPosition } from './sunPosition';
-export { isSunUp, stateUntil, sunStateAt, type Site, type SunState } from './sunState';
+export {
+  isSunUp,
+  stateUntil,
+  sunStateAt,
+  sunStateBehind,
+  type Site,
+  type SunState,
+} from './sunState';

@@ -16,7 +16,8 @@ function toInterval(startMs: number, endMs: number): SunInterval {
   return { startMs, endMs, start: formatTime(startMs), end: formatTime(endMs), minutes };
 }
 
-function intervalsWhere(date: DateKey, test: (sampleMs: number) => boolean): SunInterval[] {
+/** Merges the consecutive samples of a day that pass a test. */
+export function intervalsWhere(date: DateKey, test: (sampleMs: number) => boolean): SunInterval[] {
   const day = daySpan(date);
   const intervals: SunInterval[] = [];
   let startMs = firstSampleWhere(day, test);

@@ -1,4 +1,4 @@
-import { horizonAt } from './horizon';
+import { binsOf, interpolateBins, type BinReader } from './horizon';
 import { firstSampleWhere, floorToSample, restOfDay } from './samples';
 import { sunPosition, type LatLon } from './sunPosition';
 
@@ -13,11 +13,15 @@ export function isSunUp(place: LatLon, epochMs: number): boolean {
   return sunPosition(floorToSample(epochMs), place).elevationDeg > 0;
 }
 
-/** The sunny test. */
-export function sunStateAt(site: Site, epochMs: number): SunState {
-  const { azimuthDeg, elevationDeg } = sunPosition(floorToSample(epochMs), site);
+/** The sunny test. It reads two bins, so a packed horizon need not be unpacked for it. */
+export function sunStateBehind(readBin: BinReader, place: LatLon, epochMs: number): SunState {
+  const { azimuthDeg, elevationDeg } = sunPosition(floorToSample(epochMs), place);
   if (elevationDeg <= 0) return 'night';
-  return elevationDeg > horizonAt(site.horizon, azimuthDeg) ? 'sunny' : 'shade';
+  return elevationDeg > interpolateBins(readBin, azimuthDeg) ? 'sunny' : 'shade';
+}
+
+export function sunStateAt(site: Site, epochMs: number): SunState {
+  return sunStateBehind(binsOf(site.horizon), site, epochMs);
 }
 
 /** The end of the running stretch of sun or of shade; null at night. */

@@ -1,0 +1,68 @@
+import { HORIZON_BINS } from '@sunny/sun';
+import { damaged } from '../DatasetError';
+import { Lines } from '../format/Lines';
+import type { PackedCell } from '../format/PackedDataset';
+import { LAT_AT, LON_AT, RECORD_LENGTH } from '../format/record';
+import { readBinDeg, readCoordinate, readTraitsIndex, verifyRecord } from '../format/record';
+import { LINE_END } from '../format/text';
+import { unpackTraits, type Traits } from '../format/traits';
+import { withoutUndefined } from '../format/withoutUndefined';
+import { unpackWording } from '../format/wording';
+import type { Terrace } from '../model';
+import type { Municipalities } from './Municipalities';
+
+type Column = 'names' | 'addresses' | 'details';
+
+/** Reads a packed cell in place. An index counts the cell's terraces, from south to north. */
+export class Cell {
+  readonly count: number;
+  private columns: Partial<Record<Column, Lines>> | undefined;
+  /** A line of text until it is first needed. */
+  private traits: (Traits | string)[] | undefined;
+
+  constructor(
+    readonly packed: PackedCell,
+    /** The dataset's row for index 0. */
+    readonly firstRow: number,
+    private readonly municipalities: Municipalities,
+  ) {
+    this.count = packed.records.length / RECORD_LENGTH;
+  }
+
+  latOf(index: number): number {
+    return readCoordinate(this.packed.records, index, LAT_AT, this.packed.y);
+  }
+
+  lonOf(index: number): number {
+    return readCoordinate(this.packed.records, index, LON_AT, this.packed.x);
+  }
+
+  traitsOf(index: number): Traits {
+    const traits = (this.traits ??= this.packed.traits.split(LINE_END));
+    const at = readTraitsIndex(this.packed.records, index);
+    const known = traits[at];
+    if (known === undefined) throw damaged('a terrace has no kind');
+    if (typeof known !== 'string') return known;
+    return (traits[at] = unpackTraits(known, (number) => this.municipalities.at(number).name));
+  }
+
+  lines(column: Column): Lines {
+    return ((this.columns ??= {})[column] ??= new Lines(this.packed[column], this.count));
+  }
+
+  unpackTerrace(index: number): Terrace {
+    const { records, x, y } = this.packed;
+    verifyRecord(records, index, x, y);
+    const { id, name, ...contact } = unpackWording({
+      name: this.lines('names').at(index),
+      address: this.lines('addresses').at(index),
+      details: this.lines('details').at(index),
+    });
+    const { category, municipality, ...traits } = this.traitsOf(index);
+    const horizon: number[] = [];
+    for (let bin = 0; bin < HORIZON_BINS; bin++) horizon.push(readBinDeg(records, index, bin));
+    const [lat, lon] = [this.latOf(index), this.lonOf(index)];
+    const known = withoutUndefined({ ...contact, ...traits });
+    return { id, name, category, lat, lon, municipality, horizon, ...known };
+  }
+}

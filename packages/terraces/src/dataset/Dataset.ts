@@ -1,0 +1,100 @@
+import type { LatLon } from '@sunny/sun';
+import { damaged } from '../DatasetError';
+import { cellNumberOf } from '../format/grid';
+import { escapeText } from '../format/text';
+import type { Traits } from '../format/traits';
+import { unpackId } from '../format/wording';
+import type { Bbox, DatasetInfo, Terrace } from '../model';
+import { addRowsIn } from './addRowsIn';
+import { AreaSuns } from './AreaSuns';
+import type { Cell } from './Cell';
+import { firstIndexWhere } from './firstIndexWhere';
+import type { Municipalities } from './Municipalities';
+
+/**
+ * An opened dataset. A row is a terrace's number in it: what takes a row reads the packed form in
+ * place, and only `terraceAt` builds an object. Any method throws a DatasetError on damage.
+ */
+export class Dataset {
+  readonly suns = new AreaSuns();
+  private readonly terraces = new Map<number, Terrace>();
+  private readonly terracesById = new Map<string, Terrace>();
+  private lastCell: Cell | undefined;
+
+  constructor(
+    readonly info: DatasetInfo,
+    readonly municipalities: Municipalities,
+    /** In order of y, then x. */
+    readonly cells: readonly Cell[],
+  ) {}
+
+  /** In ascending order, so a cell's rows are together. The box's edges are included. */
+  rowsIn(bounds: Bbox): number[] {
+    const [minX, minY, maxX, maxY] = bounds.map(cellNumberOf) as [number, number, number, number];
+    const { cells } = this;
+    const rows: number[] = [];
+    const first = firstIndexWhere(cells.length, (at) => cells[at]!.packed.y >= minY);
+    for (let at = first; at < cells.length && cells[at]!.packed.y <= maxY; at++) {
+      const { x } = cells[at]!.packed;
+      if (x >= minX && x <= maxX) addRowsIn(cells[at]!, bounds, rows);
+    }
+    return rows;
+  }
+
+  cellOf(row: number): Cell {
+    // Rows are mostly asked for in order.
+    const { lastCell: last, cells } = this;
+    if (last && row >= last.firstRow && row < last.firstRow + last.count) return last;
+    const cell = cells[firstIndexWhere(cells.length, (at) => cells[at]!.firstRow > row) - 1];
+    if (!cell || row >= cell.firstRow + cell.count) throw new RangeError(`There is no row ${row}`);
+    return (this.lastCell = cell);
+  }
+
+  placeOf(row: number): LatLon {
+    const cell = this.cellOf(row);
+    return { lat: cell.latOf(row - cell.firstRow), lon: cell.lonOf(row - cell.firstRow) };
+  }
+
+  idOf(row: number): string {
+    const cell = this.cellOf(row);
+    return unpackId(cell.lines('details').at(row - cell.firstRow));
+  }
+
+  traitsOf(row: number): Traits {
+    const cell = this.cellOf(row);
+    return cell.traitsOf(row - cell.firstRow);
+  }
+
+  /** The same object each time. */
+  terraceAt(row: number): Terrace {
+    const known = this.terraces.get(row);
+    if (known) return known;
+    const cell = this.cellOf(row);
+    const terrace = cell.unpackTerrace(row - cell.firstRow);
+    if (this.terracesById.has(terrace.id)) throw damaged('two terraces have the same id');
+    this.terraces.set(row, terrace);
+    this.terracesById.set(terrace.id, terrace);
+    return terrace;
+  }
+
+  /** An index of ids would cost more to build than the few searches that a visit makes. */
+  byId(id: string): Terrace | undefined {
+    const known = this.terracesById.get(id);
+    if (known || id === '') return known;
+    const needle = escapeText(id);
+    for (const cell of this.cells) {
+      if (!cell.packed.details.includes(needle)) continue;
+      for (const index of cell.lines('details').indexesWith(needle)) {
+        if (this.idOf(cell.firstRow + index) === id) return this.terraceAt(cell.firstRow + index);
+      }
+    }
+    return undefined;
+  }
+
+  /** Unpacks and checks everything. */
+  all(): Terrace[] {
+    return this.cells.flatMap(({ firstRow, count }) =>
+      Array.from({ length: count }, (_, index) => this.terraceAt(firstRow + index)),
+    );
+  }
+}

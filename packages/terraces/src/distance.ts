@@ -1,0 +1,39 @@
+import type { LatLon } from '@sunny/sun';
+import { getDistance } from 'geolib';
+import type { Bbox } from './model';
+
+export const AMSTERDAM: LatLon = { lat: 52.3731, lon: 4.8897 };
+
+/** A little under the true 111,319, so that a box also holds what rounds down to its radius. */
+const METRES_PER_DEG = 111_000;
+const WALKING_M_PER_MINUTE = 80;
+/** Streets make a walk about this much longer than the straight line. */
+const DETOUR = 1.25;
+
+/** Haversine, in whole metres. */
+export function distanceBetween(a: LatLon, b: LatLon): number {
+  return getDistance({ lat: a.lat, lon: a.lon }, { lat: b.lat, lon: b.lon });
+}
+
+export function walkingMinutes(distanceM: number): number {
+  return Math.max(1, Math.round((distanceM * DETOUR) / WALKING_M_PER_MINUTE));
+}
+
+/** The length of a degree of longitude, as a share of a degree of latitude. */
+export const lonScaleAt = (lat: number) => Math.cos((lat * Math.PI) / 180);
+
+/** A box that holds every place within the radius. It does not wrap at 180°. */
+export function boxAround({ lat, lon }: LatLon, radiusM: number): Bbox {
+  const latReach = radiusM / METRES_PER_DEG;
+  const lonReach = latReach / lonScaleAt(Math.min(Math.abs(lat) + latReach, 90));
+  return [
+    Math.max(lon - lonReach, -180),
+    lat - latReach,
+    Math.min(lon + lonReach, 180),
+    lat + latReach,
+  ];
+}
+
+export function boxHolds([minLon, minLat, maxLon, maxLat]: Bbox, { lat, lon }: LatLon): boolean {
+  return lon >= minLon && lon <= maxLon && lat >= minLat && lat <= maxLat;
+}

@@ -1,0 +1,79 @@
+import { HORIZON_BINS } from '@sunny/sun';
+import { damaged } from '../DatasetError';
+import type { Terrace } from '../model';
+import { BASE, readDigits, toDigits } from './digits';
+import { cellNumberOf, STEPS_PER_CELL, STEPS_PER_DEG, toSteps } from './grid';
+
+// A terrace's record: where each field starts, in digits.
+
+const NUMBER_WIDTH = 3;
+/** In steps from the cell's corner. */
+export const LAT_AT = 0;
+export const LON_AT = LAT_AT + NUMBER_WIDTH;
+const TRAITS_AT = LON_AT + NUMBER_WIDTH;
+/** A digit for each bin: its whole degrees, which settle nearly every sunny test. */
+export const DEGREES_AT = TRAITS_AT + NUMBER_WIDTH;
+/** A bit for each bin: half a degree more. */
+const HALVES_AT = DEGREES_AT + HORIZON_BINS;
+const HALVES_PER_DIGIT = 6;
+const CHECK_AT = HALVES_AT + HORIZON_BINS / HALVES_PER_DIGIT;
+export const RECORD_LENGTH = CHECK_AT + 1;
+
+/** Changes with any one digit of the record, and with a move to a cell nearby. */
+function checkDigit(records: string, start: number, x: number, y: number): string {
+  let sum = Math.abs(x) + 10 * Math.abs(y);
+  for (let at = start; at < start + CHECK_AT; at++) sum += records.charCodeAt(at);
+  return toDigits(sum % BASE, 1);
+}
+
+const coordinateDigits = (degrees: number) =>
+  toDigits(toSteps(degrees) - cellNumberOf(degrees) * STEPS_PER_CELL, NUMBER_WIDTH);
+
+function horizonDigits(horizon: readonly number[]): string {
+  let degrees = '';
+  let halves = '';
+  let bits = 0;
+  horizon.forEach((elevationDeg, bin) => {
+    const halfDegrees = Math.max(0, Math.round(elevationDeg * 2));
+    degrees += toDigits(halfDegrees >> 1, 1);
+    bits |= (halfDegrees & 1) << (bin % HALVES_PER_DIGIT);
+    if ((bin + 1) % HALVES_PER_DIGIT > 0) return;
+    halves += toDigits(bits, 1);
+    bits = 0;
+  });
+  return degrees + halves;
+}
+
+export function packRecord({ lat, lon, horizon }: Terrace, traitsIndex: number): string {
+  const fields =
+    coordinateDigits(lat) +
+    coordinateDigits(lon) +
+    toDigits(traitsIndex, NUMBER_WIDTH) +
+    horizonDigits(horizon);
+  return fields + checkDigit(fields, 0, cellNumberOf(lon), cellNumberOf(lat));
+}
+
+export function verifyRecord(records: string, index: number, x: number, y: number): void {
+  const start = index * RECORD_LENGTH;
+  if (records[start + CHECK_AT] !== checkDigit(records, start, x, y)) {
+    throw damaged('a terrace fails its check digit');
+  }
+}
+
+/** Reads the field at LAT_AT, given the cell's y, or the one at LON_AT, given its x. */
+export function readCoordinate(records: string, index: number, at: number, cellNumber: number) {
+  const steps = readDigits(records, index * RECORD_LENGTH + at, NUMBER_WIDTH);
+  if (steps >= STEPS_PER_CELL) throw damaged('a terrace lies outside its cell');
+  return (cellNumber * STEPS_PER_CELL + steps) / STEPS_PER_DEG;
+}
+
+export function readTraitsIndex(records: string, index: number): number {
+  return readDigits(records, index * RECORD_LENGTH + TRAITS_AT, NUMBER_WIDTH);
+}
+
+export function readBinDeg(records: string, index: number, bin: number): number {
+  const start = index * RECORD_LENGTH;
+  const halves = readDigits(records, start + HALVES_AT + Math.floor(bin / HALVES_PER_DIGIT), 1);
+  const half = (halves >> (bin % HALVES_PER_DIGIT)) & 1;
+  return readDigits(records, start + DEGREES_AT + bin, 1) + half / 2;
+}

@@ -1,0 +1,71 @@
+import { damaged } from '../DatasetError';
+import { CATEGORIES, HEIGHT_SOURCES, POSITION_SOURCES } from '../model';
+import type { Terrace, WeeklyHours } from '../model';
+import { readDigits, toDigits } from './digits';
+import { isWeeklyHours } from './isWeeklyHours';
+import { FIELD_END } from './text';
+import { withoutUndefined } from './withoutUndefined';
+
+/** The fields that many terraces have in common, which are also all that the filters need. */
+export type Traits = Pick<
+  Terrace,
+  'municipality' | 'category' | 'confirmed' | 'position' | 'heights' | 'hours' | 'permitHours'
+>;
+
+const CONFIRMED = [undefined, true, false];
+const POSITIONS = [undefined, ...POSITION_SOURCES];
+const HEIGHTS = [undefined, ...HEIGHT_SOURCES];
+const MUNICIPALITY_WIDTH = 2;
+const MINUTE_WIDTH = 3;
+/** Opens a list of hours, so that "never open" differs from "unknown". */
+const KNOWN = '+';
+
+function packHours(hours: WeeklyHours | undefined): string {
+  if (!hours) return '';
+  const minutes = hours.flat().map((minute) => toDigits(minute, MINUTE_WIDTH));
+  return KNOWN + minutes.join('');
+}
+
+function unpackHours(field: string): WeeklyHours | undefined {
+  if (field === '') return undefined;
+  const hours: [number, number][] = [];
+  for (let at = KNOWN.length; at < field.length; at += 2 * MINUTE_WIDTH) {
+    const from = readDigits(field, at, MINUTE_WIDTH);
+    hours.push([from, readDigits(field, at + MINUTE_WIDTH, MINUTE_WIDTH)]);
+  }
+  if (!field.startsWith(KNOWN) || !isWeeklyHours(hours)) throw damaged('hours are unreadable');
+  return hours;
+}
+
+export function packTraits(traits: Traits, municipalities: readonly string[]): string {
+  const choices = [
+    CATEGORIES.indexOf(traits.category),
+    CONFIRMED.indexOf(traits.confirmed),
+    POSITIONS.indexOf(traits.position),
+    HEIGHTS.indexOf(traits.heights),
+  ];
+  const digits =
+    choices.map((choice) => toDigits(choice, 1)).join('') +
+    toDigits(municipalities.indexOf(traits.municipality), MUNICIPALITY_WIDTH);
+  return [digits, packHours(traits.hours), packHours(traits.permitHours)].join(FIELD_END);
+}
+
+function choose<Choice>(choices: readonly Choice[], digits: string, at: number): Choice {
+  const index = readDigits(digits, at, 1);
+  if (index >= choices.length) throw damaged("a terrace's kind is unknown");
+  return choices[index] as Choice;
+}
+
+export function unpackTraits(line: string, municipalityAt: (index: number) => string): Traits {
+  const [digits = '', hours, permitHours] = line.split(FIELD_END);
+  if (hours === undefined || permitHours === undefined) throw damaged('a terrace has no kind');
+  return withoutUndefined({
+    category: choose(CATEGORIES, digits, 0),
+    confirmed: choose(CONFIRMED, digits, 1),
+    position: choose(POSITIONS, digits, 2),
+    heights: choose(HEIGHTS, digits, 3),
+    municipality: municipalityAt(readDigits(digits, 4, MUNICIPALITY_WIDTH)),
+    hours: unpackHours(hours),
+    permitHours: unpackHours(permitHours),
+  });
+}

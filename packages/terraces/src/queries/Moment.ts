@@ -1,0 +1,108 @@
+import { firstSampleWhere, floorToSample, MINUTE_MS, minuteOfWeekAt, restOfDay } from '@sunny/sun';
+import type { SunState } from '@sunny/sun';
+import type { Dataset } from '../dataset/Dataset';
+import { stateInCell } from '../dataset/stateInCell';
+import { openStateOfWeek } from '../hours';
+import { wantedState, type FilterName, type Filters } from './filters';
+
+const FILTER_NAMES: readonly FilterName[] = [
+  'minStayMinutes',
+  'categories',
+  'openOnly',
+  'confirmedOnly',
+];
+
+/** A dataset's rows at one moment. Pins and lists both judge through this, so they agree. */
+export class Moment {
+  private readonly sampleMs: number;
+  private minuteOfWeek: number | undefined;
+  private midnightMs: number | undefined;
+
+  constructor(
+    readonly dataset: Dataset,
+    atMs: number,
+  ) {
+    this.sampleMs = floorToSample(atMs);
+  }
+
+  stateOf(row: number): SunState {
+    return this.stateAt(row, this.sampleMs);
+  }
+
+  /** Twice as fast as `stateOf` for each, when the rows are in order. */
+  statesOf(rows: readonly number[]): SunState[] {
+    const states: SunState[] = [];
+    const { length } = rows;
+    for (let at = 0; at < length;) {
+      const cell = this.dataset.cellOf(rows[at]!);
+      const sun = this.dataset.suns.over(cell, this.sampleMs);
+      const { firstRow, count } = cell;
+      let index = rows[at]! - firstRow;
+      do {
+        states[at] = stateInCell(cell, index, sun);
+        index = rows[++at]! - firstRow;
+      } while (index >= 0 && index < count);
+    }
+    return states;
+  }
+
+  /** When a row's present state ends, looking no further than `latestMs`. */
+  untilOf(row: number, latestMs = Infinity): number {
+    this.midnightMs ??= restOfDay(this.sampleMs).endMs;
+    const state = this.stateOf(row);
+    const span = { startMs: this.sampleMs, endMs: Math.min(latestMs, this.midnightMs) };
+    return firstSampleWhere(span, (sampleMs) => this.stateAt(row, sampleMs) !== state);
+  }
+
+  /** Whether a row passes one filter. One that is switched off lets every row pass. */
+  passes(row: number, name: FilterName, filters: Filters): boolean {
+    const { minStayMinutes, categories, openOnly, confirmedOnly } = filters;
+    switch (name) {
+      case 'minStayMinutes': {
+        const leaveMs = this.sampleMs + minStayMinutes * MINUTE_MS;
+        return minStayMinutes === 0 || this.untilOf(row, leaveMs) === leaveMs;
+      }
+      case 'categories':
+        return categories.length === 0 || categories.includes(this.dataset.traitsOf(row).category);
+      case 'openOnly':
+        return !openOnly || !this.isClosed(row);
+      case 'confirmedOnly':
+        return !confirmedOnly || this.dataset.traitsOf(row).confirmed === true;
+    }
+  }
+
+  failedFilters(row: number, filters: Filters): FilterName[] {
+    return FILTER_NAMES.filter((name) => !this.passes(row, name, filters));
+  }
+
+  /** The cheap checks come first. */
+  passesAll(row: number, filters: Filters): boolean {
+    return (
+      this.passes(row, 'categories', filters) &&
+      this.passes(row, 'confirmedOnly', filters) &&
+      this.passes(row, 'openOnly', filters) &&
+      this.passes(row, 'minStayMinutes', filters)
+    );
+  }
+
+  /** The rows that have the sun or the shade that is wanted, whatever the other filters say. */
+  rowsInWantedState(rows: readonly number[], filters: Filters): number[] {
+    const wanted = wantedState(filters);
+    const states = this.statesOf(rows);
+    const found: number[] = [];
+    for (let at = states.indexOf(wanted); at >= 0; at = states.indexOf(wanted, at + 1)) {
+      found.push(rows[at]!);
+    }
+    return found;
+  }
+
+  private isClosed(row: number): boolean {
+    this.minuteOfWeek ??= minuteOfWeekAt(this.sampleMs);
+    return openStateOfWeek(this.dataset.traitsOf(row), this.minuteOfWeek) === 'closed';
+  }
+
+  private stateAt(row: number, sampleMs: number): SunState {
+    const cell = this.dataset.cellOf(row);
+    return stateInCell(cell, row - cell.firstRow, this.dataset.suns.over(cell, sampleMs));
+  }
+}
