@@ -1,15 +1,13 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { currentTime } from '../services/clock';
+import { currentMinute, currentTime, MINUTE_MS } from '../services/clock';
 import { onResume } from '../services/onResume';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { clockTicked } from '../store/viewSlice';
 import { createRequiredContext } from './createRequiredContext';
 
-const MINUTE_MS = 60_000;
-
 const [ClockContext, useNow] = createRequiredContext<number>('Clock');
 
-/** The real time. It changes as each minute starts, and when the app comes to the front. */
+/** The real time, to the minute. It also catches up when the app comes to the front. */
 export { useNow };
 
 export function ClockProvider({ children }: PropsWithChildren) {
@@ -18,16 +16,13 @@ export function ClockProvider({ children }: PropsWithChildren) {
   const nowMs = useAppSelector((state) => state.view.nowMs);
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    function schedule() {
-      timer = setTimeout(tick, MINUTE_MS - (currentTime() % MINUTE_MS));
-    }
+    let timer: ReturnType<typeof setTimeout> | undefined;
     function tick() {
       clearTimeout(timer);
-      dispatch(clockTicked(currentTime()));
-      schedule();
+      timer = setTimeout(tick, MINUTE_MS - (currentTime() % MINUTE_MS));
+      dispatch(clockTicked(currentMinute()));
     }
-    schedule();
+    tick();
     const stopListening = onResume(tick);
     return () => {
       clearTimeout(timer);

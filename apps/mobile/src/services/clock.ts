@@ -1,8 +1,15 @@
 import { offsetMinutesAt } from '@sunny/sun';
 
+export const MINUTE_MS = 60_000;
+
 /** The app's only source of the real time, in milliseconds since the epoch. */
 export function currentTime(): number {
   return Date.now();
+}
+
+/** The start of this minute. Nothing on screen is finer, so nothing redraws within it. */
+export function currentMinute(): number {
+  return Math.floor(currentTime() / MINUTE_MS) * MINUTE_MS;
 }
 
 export function currentIsoTime(): string {

@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { Terrace } from '@sunny/terraces';
+import { shallowEqual } from 'react-redux';
 import { currentIsoTime } from '../services/clock';
 import type { Favourite } from '../types/favourite';
 import { storedStateLoaded } from './storageSlice';
@@ -41,10 +42,11 @@ export const favouritesSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(storedStateLoaded, (_, { payload }) => ({
-      items: [...payload.favourites].sort(newestFirst),
-      isLoaded: true,
-    })),
+    builder.addCase(storedStateLoaded, (state, { payload }) => {
+      const items = [...payload.favourites].sort(newestFirst);
+      if (!shallowEqual(current(state).items, items)) state.items = items;
+      state.isLoaded = true;
+    }),
 });
 
 export const { favouriteAdded, favouriteRemoved, favouriteRestored, favouriteRelinked } =

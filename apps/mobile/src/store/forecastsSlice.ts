@@ -1,12 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Span } from '@sunny/sun';
 import type { Forecast, GridCell } from '@sunny/weather';
+import { MINUTE_MS } from '../services/clock';
 import type { Failure } from '../services/getJson';
 import { storedStateLoaded } from './storageSlice';
 
 const MAX_CELLS = 12;
 
-const MINUTE_MS = 60_000;
 /** The wait doubles with each failure in a row. */
 const WAIT = { firstMs: MINUTE_MS / 2, longestMs: 4 * MINUTE_MS };
 const RATE_LIMIT_WAIT = { firstMs: 2 * MINUTE_MS, longestMs: 60 * MINUTE_MS };

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { AMSTERDAM } from '@sunny/terraces';
-import { currentTime } from '../services/clock';
-import type { Camera, Day, MapView, ViewState } from '../types/view';
+import { currentMinute } from '../services/clock';
+import type { Camera, Day, MapView, TimeChoice, ViewState } from '../types/view';
 import { afterTick, atInstant, now, onSlider, SLIDER } from './timeChoice';
 import { viewAround } from './viewAround';
 
@@ -10,7 +10,7 @@ export { SLIDER };
 const FIRST_ZOOM = 15;
 
 const initialState = (): ViewState => ({
-  ...now(currentTime()),
+  ...now(currentMinute()),
   ...viewAround({ center: AMSTERDAM, zoom: FIRST_ZOOM }),
   target: null,
 });
@@ -36,8 +36,12 @@ export const viewSlice = createSlice({
       Object.assign(view, onSlider(view.day, view.minuteOfDay + 60, view.nowMs));
     },
     /** For links and "tomorrow's first sun". A past time, or one after tomorrow, gives now. */
-    momentChosen(view, { payload: epochMs }: PayloadAction<number>) {
-      Object.assign(view, atInstant(epochMs, view.nowMs));
+    momentChosen: {
+      // A link can wake the app before its clock has ticked.
+      prepare: (epochMs: number) => ({ payload: atInstant(epochMs, currentMinute()) }),
+      reducer(view, { payload }: PayloadAction<TimeChoice>) {
+        Object.assign(view, payload);
+      },
     },
     mapMoved(view, { payload: { mapCenter, zoom, bounds } }: PayloadAction<MapView>) {
       Object.assign(view, { mapCenter, zoom, bounds });

@@ -1,8 +1,11 @@
+import type { StorageProblem } from '../../types/storage';
 import type { AppStore, RootState } from '../createStore';
 import { storageProblemFound, storageProblemSolved, storedStateLoaded } from '../storageSlice';
 import type { Records } from './recordFormats';
-import { eraseLocations, readRecords, removeRecord, writeRecord } from './recordStorage';
+import { readRecords, removeRecord, writeRecord } from './recordStorage';
 import { toRecords, toStoredState } from './recordsOfState';
+
+const WORST_FIRST: StorageProblem[] = ['loadFailed', 'setAside', 'newerVersion'];
 
 const recordsOf = ({ favourites, settings, forecasts }: RootState) =>
   toRecords({ favourites: favourites.items, settings, forecasts: forecasts.byCell });
@@ -10,11 +13,12 @@ const recordsOf = ({ favourites, settings, forecasts }: RootState) =>
 /**
  * Loads and saves by comparing the store with what storage was last known to hold. What differs is
  * this run's own change: it wins over a load, and stays due until it is written.
- * The two steps must not overlap. Each says whether it succeeded.
+ * The two steps must not overlap. Each says whether it succeeded, and tells the user once if not.
  */
 export function createSync(store: AppStore) {
-  let saved: Records = recordsOf(store.getState());
-  let hasToldOfLoad = false;
+  let saved = recordsOf(store.getState());
+  let lastProblems = new Set<StorageProblem>();
+  let lastFailures: Records = new Map();
 
   function unsaved() {
     const wanted = recordsOf(store.getState());
@@ -27,45 +31,54 @@ export function createSync(store: AppStore) {
   async function load(): Promise<boolean> {
     const { records, problems } = await readRecords();
     const hasFailed = problems.has('loadFailed');
-    const { changed, removed } = unsaved();
+    for (const [key, known] of saved) {
+      const record = records.get(key);
+      // A record that is the same keeps its object, so that it is not drawn again.
+      // One that is missing after a failed read may well be there.
+      const isKept = record ? JSON.stringify(record) === JSON.stringify(known) : hasFailed;
+      if (isKept) records.set(key, known);
+    }
 
-    // After a failed read, a record that is missing may well be there.
-    const known = hasFailed ? new Map([...saved, ...records]) : records;
-    saved = toRecords(toStoredState(known));
+    const { changed, removed } = unsaved();
+    saved = toRecords(toStoredState(records));
     const merged = new Map([...saved, ...changed]);
     for (const [key] of removed) merged.delete(key);
     store.dispatch(storedStateLoaded(toStoredState(merged)));
 
     if (!hasFailed) store.dispatch(storageProblemSolved('loadFailed'));
-    const problem = hasFailed ? 'loadFailed' : [...problems].sort().pop();
-    if (problem && (!hasToldOfLoad || problem === 'setAside')) {
-      hasToldOfLoad = true;
-      store.dispatch(storageProblemFound(problem));
-    }
+    const news = WORST_FIRST.find((problem) => problems.has(problem) && !lastProblems.has(problem));
+    if (news) store.dispatch(storageProblemFound(news));
+    lastProblems = problems;
     return !hasFailed;
   }
 
   async function save(): Promise<boolean> {
     const { changed, removed } = unsaved();
-    const failedKinds = new Set<string>();
+    const failures: Records = new Map();
 
     for (const [key, record] of changed) {
       await writeRecord(key, record).then(
         () => saved.set(key, record),
-        () => failedKinds.add(record.kind),
+        () => failures.set(key, record),
       );
     }
-    for (const [key, { kind }] of removed) {
-      // A favourite that got a new id keeps its old record until the new one is written.
-      if (kind === 'favourite' && failedKinds.has(kind)) continue;
-      await (kind === 'lastKnownLocation' ? eraseLocations() : removeRecord(key)).then(
+    // A favourite that got a new id keeps its old record until the new one is written.
+    const mayDropFavourites = ![...failures.values()].some(({ kind }) => kind === 'favourite');
+    for (const [key, record] of removed) {
+      if (record.kind === 'favourite' && !mayDropFavourites) continue;
+      await removeRecord(key, record).then(
         () => saved.delete(key),
-        () => failedKinds.add(kind),
+        () => failures.set(key, record),
       );
     }
 
-    failedKinds.delete('forecast');
-    return failedKinds.size === 0;
+    // A forecast is fetched again, so its loss is no news.
+    const losses = [...failures].filter(([, { kind }]) => kind !== 'forecast');
+    const isNews = losses.some(([key]) => !lastFailures.has(key));
+    if (isNews) store.dispatch(storageProblemFound('saveFailed'));
+    if (losses.length === 0) store.dispatch(storageProblemSolved('saveFailed'));
+    lastFailures = failures;
+    return losses.length === 0;
   }
 
   return { load, save };

@@ -51,16 +51,18 @@ export async function readRecords() {
 }
 
 export async function writeRecord(key: string, { kind, id, value }: StoredRecord) {
+  // Storage may hold a position that this run could not read, and so does not know to remove.
+  if (kind === 'wasLocationRefused' && value) await eraseLocations();
   await readOrSetAside(key, kind, id);
   await storage.setItem(key, JSON.stringify(value));
 }
 
-export async function removeRecord(key: string) {
-  await storage.removeItem(key);
+export async function removeRecord(key: string, { kind }: StoredRecord) {
+  await (kind === 'lastKnownLocation' ? eraseLocations() : storage.removeItem(key));
 }
 
 /** Also erases copies that were set aside or written by a newer release. */
-export async function eraseLocations() {
+async function eraseLocations() {
   const keys = await storage.getAllKeys();
   const isLocation = (key: string) =>
     parseKey(key.replace(/^set-aside\//, ''))?.kind === 'lastKnownLocation';
