@@ -1,0 +1,46 @@
+import path from 'node:path';
+import { listSourceFiles } from '../sources/listSourceFiles';
+import { readCredits } from '../sources/readCredits';
+import { readSources } from '../sources/readSources';
+import { UserError } from '../UserError';
+import type { BuildReport } from './BuildReport';
+import { buildTerraces, type BuildOptions } from './buildTerraces';
+import { formatDropped, formatSkipped } from './formatReport';
+import { saveDataset } from './saveDataset';
+
+interface DatasetOptions extends BuildOptions {
+  readonly sources: string;
+  readonly out: string;
+}
+
+/** Builds a sources folder. `out` is replaced in one step at the very end, or not at all. */
+export async function buildDataset(options: DatasetOptions): Promise<BuildReport> {
+  const { sources: folder, out, progress } = options;
+  const { files, ignored } = await listSourceFiles(folder);
+  const credits = await readCredits(folder, files);
+  const sources = await readSources(files, progress);
+  const { scene, skipped } = sources;
+  const refuse = (problem: string, details: string[] = []) =>
+    new UserError([problem, ...details, ...formatSkipped(skipped)].join('\n'));
+
+  if (!scene.buildingCount) {
+    throw refuse(
+      `${path.join(folder, 'buildings')} holds no building, so nothing would cast shade.`,
+    );
+  }
+  const outcome = await buildTerraces(sources, options);
+  if (!outcome.terraces.length) {
+    throw refuse(`${folder} gives no terrace.`, formatDropped(outcome.dropped));
+  }
+
+  progress.step('Writing the dataset');
+  const sizeBytes = await saveDataset(out, { terraces: outcome.terraces, sources: credits });
+  progress.done();
+  const read = {
+    venues: sources.venues.length,
+    permits: sources.permits.length,
+    buildings: scene.buildingCount,
+    estimatedHeights: scene.estimatedHeightCount,
+  };
+  return { ...outcome, out, sizeBytes, read, skipped, ignoredFiles: ignored };
+}

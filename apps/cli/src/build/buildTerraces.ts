@@ -1,0 +1,85 @@
+import { Scene } from '@sunny/skyline';
+import type { Terrace } from '@sunny/terraces';
+import { AreaIndex, findLookalikes, mergeVenues, type LeftOut, type Venue } from '@sunny/venues';
+import type { Progress } from '../Progress';
+import type { Sources } from '../sources/collectSources';
+import type { DropReason, Outcome } from './BuildReport';
+import { selectMunicipality } from './selectMunicipality';
+import { surveyAll } from './surveyAll';
+
+export interface BuildOptions {
+  readonly municipality?: string;
+  /** By default, one for each core. */
+  readonly workers?: number;
+  readonly progress: Progress;
+}
+
+/** Without a coverage layer, a venue this far from any building lies where we have no buildings. */
+const MAX_BUILDING_DISTANCE_M = 200;
+
+/** From what was read to terraces with their horizons. */
+export async function buildTerraces(sources: Sources, options: BuildOptions): Promise<Outcome> {
+  options.progress.step('Merging venues');
+  const { venues, leftOut } = inMunicipality(mergeVenues(sources), options.municipality);
+  const dropped: LeftOut<DropReason>[] = leftOut;
+  const drop = ({ name, municipality }: Venue, reason: DropReason) =>
+    dropped.push({ name, municipality, reason });
+
+  const scene = new Scene(sources.scene);
+  const coverage = sources.coverage && new AreaIndex(sources.coverage);
+  const covered: Venue[] = [];
+  for (const venue of venues) {
+    if (coverage ? coverage.at(venue) : scene.hasBuildingWithin(venue, MAX_BUILDING_DISTANCE_M)) {
+      covered.push(venue);
+    } else {
+      drop(venue, coverage ? 'outsideCoverage' : 'noBuildings');
+    }
+  }
+
+  const requests = covered.map(({ lat, lon, seating }) => ({ lat, lon, seating }));
+  const surveys = await surveyAll(scene, requests, options);
+  const kept: Venue[] = [];
+  const terraces: Terrace[] = [];
+  for (const [row, survey] of surveys.entries()) {
+    const venue = covered[row] as Venue;
+    if ('dropped' in survey) {
+      drop(venue, survey.dropped);
+      continue;
+    }
+    const { id, name, category, municipality, address, website, hours, permitHours, confirmed } =
+      venue;
+    kept.push(venue);
+    terraces.push({
+      id,
+      name,
+      category,
+      municipality,
+      address,
+      website,
+      hours,
+      permitHours,
+      confirmed,
+      ...survey,
+    });
+  }
+  return {
+    terraces,
+    dropped,
+    merged: kept.filter((venue) => venue.listedAs.length > 1),
+    lookalikes: findLookalikes(kept),
+  };
+}
+
+/** After merging, so that a terrace is the same in a municipality's dataset and the country's. */
+function inMunicipality(
+  all: ReturnType<typeof mergeVenues>,
+  wanted: string | undefined,
+): ReturnType<typeof mergeVenues> {
+  if (wanted === undefined) return all;
+  const known = new Set([...all.venues, ...all.leftOut].map((venue) => venue.municipality));
+  const name = selectMunicipality(wanted, [...known]);
+  return {
+    venues: all.venues.filter((venue) => venue.municipality === name),
+    leftOut: all.leftOut.filter((venue) => venue.municipality === name),
+  };
+}

@@ -1,0 +1,11 @@
+/** Of text, so after gunzip. The buildings of the whole country in one file are about half of it. */
+export const MAX_FILE_BYTES = 8e9;
+
+/** The largest real features, lakes and municipalities, are a megabyte or two. */
+export const MAX_FEATURE_CHARS = 16e6;
+
+/** A MultiPolygon in a FeatureCollection nests 8 deep. */
+export const MAX_NESTING = 64;
+
+/** Venues and permits are held in memory, unlike buildings. The country has about 40,000. */
+export const MAX_VENUE_FEATURES = 300_000;

@@ -1,0 +1,62 @@
+import { readdir, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { fileError } from '../fileError';
+import { UserError } from '../UserError';
+import { MAX_FILE_BYTES } from './limits';
+
+const LAYERS = [
+  'venues',
+  'permits',
+  'municipalities',
+  'coverage',
+  'buildings',
+  'streets',
+  'water',
+] as const;
+export type Layer = (typeof LAYERS)[number];
+
+export interface SourceFile {
+  readonly layer: Layer;
+  readonly path: string;
+  readonly sizeBytes: number;
+}
+
+export interface SourceListing {
+  /** In an order that does not depend on the file system. */
+  readonly files: readonly SourceFile[];
+  /** Files in a layer's folder that are not named as GeoJSON. */
+  readonly ignored: readonly string[];
+}
+
+const GEOJSON_NAME = /\.geojson(l|seq)?(\.gz)?$/i;
+const HIDDEN = /(^|[\\/])\./;
+
+export async function listSourceFiles(folder: string): Promise<SourceListing> {
+  const files: SourceFile[] = [];
+  const ignored: string[] = [];
+  try {
+    const present = await readdir(folder);
+    for (const layer of LAYERS.filter((name) => present.includes(name))) {
+      const names = await readdir(path.join(folder, layer), { recursive: true });
+      for (const name of names.filter((name) => !HIDDEN.test(name)).sort()) {
+        const file = path.join(folder, layer, name);
+        const stats = await stat(file);
+        if (stats.isDirectory()) continue;
+        if (GEOJSON_NAME.test(name)) files.push({ layer, path: file, sizeBytes: stats.size });
+        else ignored.push(file);
+      }
+    }
+  } catch (error) {
+    throw fileError('read', (error as NodeJS.ErrnoException).path ?? folder, error);
+  }
+
+  const huge = files.find((file) => file.sizeBytes > MAX_FILE_BYTES);
+  if (huge)
+    throw new UserError(`${huge.path} is larger than ${MAX_FILE_BYTES / 1e9} GB. Split it.`);
+  for (const layers of [['buildings'], ['venues', 'permits']]) {
+    if (files.some((file) => layers.includes(file.layer))) continue;
+    const where = layers.map((layer) => path.join(folder, layer)).join(' or ');
+    throw new UserError(`No .geojson, .geojsonl or .geojsonseq file (or .gz of one) in ${where}.`);
+  }
+  return { files, ignored };
+}

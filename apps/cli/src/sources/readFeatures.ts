@@ -1,0 +1,83 @@
+import type { SourceFeature } from '@sunny/venues';
+import { UserError } from '../UserError';
+import { documentParser } from './documentParser';
+import { FeatureFault, FileFault } from './faults';
+import { lineParser } from './lineParser';
+import { readGeometry } from './readGeometry';
+import { readText } from './readText';
+
+export interface FeatureListener {
+  /** May throw a FeatureFault or a FileFault, which then gets its file and line. */
+  onFeature(feature: SourceFeature): void;
+  onSkipped(description: string): void;
+  onRead(bytes: number): void;
+}
+
+/** Below this many faults, a file is too small to tell chance from the wrong kind of file. */
+const MIN_FAULTS_TO_REFUSE = 20;
+
+/** Streams the features of one GeoJSON file of any supported form. */
+export async function readFeatures(file: string, listener: FeatureListener): Promise<void> {
+  const isDocument = /\.geojson(\.gz)?$/i.test(file);
+  let line = 1;
+  let count = 0;
+  let faultCount = 0;
+  let firstFault: string | undefined;
+
+  const parser = (isDocument ? documentParser : lineParser)((value) => {
+    count++;
+    try {
+      listener.onFeature(readFeature(value));
+    } catch (error) {
+      if (!(error instanceof FeatureFault)) throw error;
+      const place = isDocument ? `feature ${count}` : `line ${line}`;
+      const description = `${file}, ${place}${labelOf(value)}: ${error.message}`;
+      faultCount++;
+      firstFault ??= description;
+      listener.onSkipped(description);
+    }
+  });
+
+  try {
+    for await (const text of readText(file, listener.onRead)) {
+      let start = 0;
+      for (let end; (end = text.indexOf('\n', start)) >= 0; start = end + 1, line++) {
+        parser.write(text.slice(start, end));
+        parser.endLine();
+      }
+      parser.write(text.slice(start));
+    }
+    parser.end();
+  } catch (error) {
+    if (!(error instanceof FileFault)) throw error;
+    throw new UserError(`${file}, line ${line}: ${error.message}.`);
+  }
+  if (faultCount >= MIN_FAULTS_TO_REFUSE && faultCount > count / 2) {
+    throw new UserError(
+      `${faultCount} of a file's ${count} features are faulty. First: ${firstFault}.`,
+    );
+  }
+}
+
+function readFeature(value: unknown): SourceFeature {
+  const { type, id, properties, geometry, remark } = (value ?? {}) as Record<string, unknown>;
+  if (type !== 'Feature') {
+    if (typeof remark === 'string') throw new FileFault(`a failed reply: ${remark.slice(0, 200)}`);
+    throw new FeatureFault('not a GeoJSON Feature');
+  }
+  if (typeof (properties ?? {}) !== 'object') throw new FeatureFault('properties is not an object');
+  return {
+    id,
+    properties: (properties ?? {}) as SourceFeature['properties'],
+    geometry: readGeometry(geometry),
+  };
+}
+
+/** A faulty feature's name or id, if it has one. */
+function labelOf(value: unknown): string {
+  const feature = value as Partial<SourceFeature> | null;
+  const { name, zaaknaam, naam } = feature?.properties ?? {};
+  const label = name ?? zaaknaam ?? naam ?? feature?.id;
+  if (typeof label !== 'string' && typeof label !== 'number') return '';
+  return ` (${JSON.stringify(String(label).slice(0, 60))})`;
+}

@@ -1,0 +1,65 @@
+import { polygonsOf } from '@sunny/venues';
+import type { Geometry, Position } from 'geojson';
+import { checkPosition } from './checkPosition';
+import { FeatureFault } from './faults';
+
+/** Checks a parsed geometry, closes its rings and drops its heights, reusing the given arrays. */
+export function readGeometry(value: unknown): Geometry | null {
+  if (value === null || value === undefined) return null;
+  const { type, coordinates, geometries } = value as Record<string, unknown>;
+  switch (type) {
+    case 'Point':
+      return { type, coordinates: readPosition(coordinates) };
+    case 'MultiPoint':
+      return { type, coordinates: readPositions(coordinates, 1) };
+    case 'LineString':
+      return { type, coordinates: readPositions(coordinates, 2) };
+    case 'MultiLineString':
+      return { type, coordinates: listOf(coordinates, 1).map((line) => readPositions(line, 2)) };
+    case 'Polygon':
+      return { type, coordinates: readPolygon(coordinates) };
+    case 'MultiPolygon':
+      return { type, coordinates: listOf(coordinates, 1).map(readPolygon) };
+    case 'GeometryCollection':
+      return readCollection(geometries);
+    default:
+      throw new FeatureFault('the geometry has no known type');
+  }
+}
+
+function listOf(value: unknown, minLength: number): unknown[] {
+  if (!Array.isArray(value)) throw new FeatureFault('the coordinates do not fit the type');
+  if (value.length < minLength) throw new FeatureFault('the geometry has too few positions');
+  return value;
+}
+
+function readPosition(value: unknown): Position {
+  checkPosition(value);
+  if (value.length > 2) value.length = 2;
+  return value;
+}
+
+function readPositions(value: unknown, minLength: number): Position[] {
+  const positions = listOf(value, minLength);
+  for (const position of positions) readPosition(position);
+  return positions as Position[];
+}
+
+function readPolygon(value: unknown): Position[][] {
+  return listOf(value, 1).map((points) => {
+    const ring = readPositions(points, 3);
+    const [first, last] = [ring[0], ring.at(-1)];
+    if (first && (first[0] !== last?.[0] || first[1] !== last?.[1])) ring.push(first);
+    return listOf(ring, 4) as Position[];
+  });
+}
+
+/** GIS tools leave collections when they repair or clip an area. Its areas are what was meant. */
+function readCollection(members: unknown): Geometry | null {
+  const parts = listOf(members, 1).map((member) => {
+    if ((member as Geometry | null)?.type !== 'GeometryCollection') return readGeometry(member);
+    throw new FeatureFault('a GeometryCollection holds another');
+  });
+  const coordinates = parts.flatMap(polygonsOf);
+  return coordinates.length ? { type: 'MultiPolygon', coordinates } : (parts[0] ?? null);
+}

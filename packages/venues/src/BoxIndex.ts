@@ -1,0 +1,27 @@
+import type { LatLon } from '@sunny/sun';
+import Flatbush from 'flatbush';
+import { boxAround, type Box } from './geometry';
+
+/** Finds items by their bounding boxes, and gives them in the order in which they were given. */
+export class BoxIndex<Item> {
+  readonly #items: readonly Item[];
+  readonly #tree?: Flatbush;
+
+  constructor(items: readonly Item[], boxOf: (item: Item) => Box) {
+    this.#items = items;
+    if (!items.length) return;
+    this.#tree = new Flatbush(items.length);
+    for (const item of items) this.#tree.add(...boxOf(item));
+    this.#tree.finish();
+  }
+
+  static ofPlaces<Place extends LatLon>(places: readonly Place[]): BoxIndex<Place> {
+    return new BoxIndex(places, ({ lat, lon }) => [lon, lat, lon, lat]);
+  }
+
+  /** The items that touch the square around the circle. */
+  around(place: LatLon, radiusM: number): Item[] {
+    const rows = this.#tree?.search(...boxAround(place, radiusM)) ?? [];
+    return rows.sort((a, b) => a - b).map((row) => this.#items[row] as Item);
+  }
+}

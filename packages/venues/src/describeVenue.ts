@@ -1,0 +1,82 @@
+import type { Geometry } from 'geojson';
+import type { Group } from './groupListings';
+import { Likeness, likenessOf } from './likenessOf';
+import type { Exclusion, Listing, Venue } from './model';
+import { readOpeningHours } from './readOpeningHours';
+import { seatingOf } from './seatingOf';
+import { weeklyHoursOf } from './weeklyHoursOf';
+
+export interface Candidate {
+  readonly venue: Omit<Venue, 'id'>;
+  readonly osmId?: string;
+  readonly addressKey?: string;
+  readonly hasPermit: boolean;
+  readonly exclusion?: Exclusion;
+}
+
+const ROOFTOP_NAME = /\b(roof ?top|dakterras|sky ?(bar|lounge))/i;
+
+/** One record from all that a venue's listings say. */
+export function describeVenue(
+  group: Group,
+  municipality: string,
+  seatingBeside: readonly Geometry[],
+): Candidate {
+  const permits = group.filter(({ source }) => source === 'permit');
+  const osm = group.filter(({ source }) => source === 'osm');
+  const seating = seatingOf(group, seatingBeside);
+  const name = firstOf([...osm, ...permits], (listing) => listing.name.text || undefined) ?? '';
+  const address =
+    firstOf([...osm, ...permits], (it) => (it.address?.key ? it.address : undefined)) ??
+    firstOf(group, (it) => it.address);
+  const category = firstOf([...permits, ...osm], (listing) => listing.category);
+  const { lat, lon } = premisesOf(permits[0], osm[0]) ?? group[0];
+
+  const exclusion =
+    firstOf(group, (listing) => listing.exclusion) ??
+    (!category && !permits.length ? 'otherKind' : undefined) ??
+    (!name ? 'noName' : undefined) ??
+    (!seating && ROOFTOP_NAME.test(name) ? 'rooftop' : undefined);
+
+  return {
+    venue: {
+      name,
+      category: category ?? 'cafe',
+      lat,
+      lon,
+      municipality,
+      address: address?.text,
+      website: firstOf(osm, (listing) => listing.website),
+      hours: exclusion ? undefined : readOpeningHours(firstOf(osm, (it) => it.openingHours)),
+      permitHours: permitHoursOf(permits),
+      confirmed: seating !== undefined || group.some((listing) => listing.confirmed),
+      seating,
+      listedAs: group.map((listing) => listing.name.text),
+    },
+    osmId: firstOf(osm, (listing) => listing.osmId),
+    addressKey: address?.key,
+    hasPermit: permits.length > 0,
+    exclusion,
+  };
+}
+
+function firstOf<Value>(
+  listings: readonly Listing[],
+  pick: (listing: Listing) => Value | undefined,
+): Value | undefined {
+  return listings.map(pick).find((value) => value !== undefined);
+}
+
+/** A mapper's point stands at the venue, where an address point can be a whole complex's. */
+function premisesOf(permit?: Listing, osm?: Listing): Listing | undefined {
+  return permit && osm && likenessOf(permit.name, osm.name) > Likeness.extended
+    ? permit
+    : (osm ?? permit);
+}
+
+/** With several terrace permits, a venue has a terrace whenever any of them allows. */
+function permitHoursOf(permits: readonly Listing[]): Venue['permitHours'] {
+  const limits = permits.filter(({ confirmed }) => confirmed).map(({ permitHours }) => permitHours);
+  if (!limits.length || limits.includes(undefined)) return;
+  return weeklyHoursOf(limits.flatMap((hours) => hours ?? []));
+}

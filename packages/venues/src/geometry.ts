@@ -1,0 +1,79 @@
+import { LocalFrame } from '@sunny/skyline';
+import type { LatLon } from '@sunny/sun';
+import type { Geometry, Position } from 'geojson';
+import pointInPolygon from 'point-in-polygon-hao';
+
+export type Box = [west: number, south: number, east: number, north: number];
+
+export function polygonsOf(geometry: Geometry | null | undefined): Position[][][] {
+  if (geometry?.type === 'Polygon') return [geometry.coordinates];
+  return geometry?.type === 'MultiPolygon' ? geometry.coordinates : [];
+}
+
+/** Every ring, line or lone point. */
+function pathsOf(geometry: Geometry): Position[][] {
+  switch (geometry.type) {
+    case 'Point':
+      return [[geometry.coordinates]];
+    case 'MultiPoint':
+      return geometry.coordinates.map((point) => [point]);
+    case 'LineString':
+      return [geometry.coordinates];
+    case 'MultiLineString':
+      return geometry.coordinates;
+    default:
+      return polygonsOf(geometry).flat();
+  }
+}
+
+export const cornersOf = (geometry: Geometry): Position[] => pathsOf(geometry).flat();
+
+export function boxOf(geometry: Geometry): Box {
+  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon = 0, lat = 0] of cornersOf(geometry)) {
+    box[0] = Math.min(box[0], lon);
+    box[1] = Math.min(box[1], lat);
+    box[2] = Math.max(box[2], lon);
+    box[3] = Math.max(box[3], lat);
+  }
+  return box;
+}
+
+export function boxAround(place: LatLon, radiusM: number): Box {
+  const frame = new LocalFrame(place);
+  const [low, high] = [frame.placeAt(-radiusM, -radiusM), frame.placeAt(radiusM, radiusM)];
+  return [low.lon, low.lat, high.lon, high.lat];
+}
+
+/** The middle of the bounding box, as Overpass gives it. */
+export function centreOf(geometry: Geometry): LatLon {
+  const [west, south, east, north] = boxOf(geometry);
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
+export function contains(geometry: Geometry, { lat, lon }: LatLon): boolean {
+  return polygonsOf(geometry).some((rings) => pointInPolygon([lon, lat], rings) !== false);
+}
+
+/** Not rounded, unlike the distances that the app shows: neighbours are told apart by it. */
+export function metresBetween(a: LatLon, b: LatLon): number {
+  const frame = new LocalFrame(a);
+  return Math.hypot(frame.xOf(b.lon), frame.yOf(b.lat));
+}
+
+/** To the nearest edge, or 0 inside an area. */
+export function metresTo(geometry: Geometry, place: LatLon): number {
+  if (contains(geometry, place)) return 0;
+  const frame = new LocalFrame(place);
+  let nearestM = Infinity;
+  for (const path of pathsOf(geometry)) {
+    const points = path.map(([lon = 0, lat = 0]) => [frame.xOf(lon), frame.yOf(lat)] as const);
+    points.forEach(([x, y], i) => {
+      const [nextX, nextY] = points[i + 1] ?? [x, y];
+      const [dx, dy] = [nextX - x, nextY - y];
+      const along = Math.min(1, Math.max(0, -(x * dx + y * dy) / (dx * dx + dy * dy) || 0));
+      nearestM = Math.min(nearestM, Math.hypot(x + along * dx, y + along * dy));
+    });
+  }
+  return nearestM;
+}

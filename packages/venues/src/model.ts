@@ -1,0 +1,73 @@
+import type { LatLon } from '@sunny/sun';
+import type { Category, Terrace, WeeklyHours } from '@sunny/terraces';
+import type { Geometry, MultiPolygon } from 'geojson';
+import type { Name } from './Name';
+
+export type Tags = Readonly<Record<string, unknown>>;
+
+/** A GeoJSON feature whose geometry has been checked. Its tags can still be anything. */
+export interface SourceFeature {
+  readonly id?: unknown;
+  readonly properties: Tags;
+  readonly geometry: Geometry | null;
+  /** A permit's `locatie`, checked. */
+  readonly premises?: Geometry | null;
+}
+
+export interface Area {
+  readonly name: string;
+  readonly geometry: MultiPolygon;
+}
+
+export type Exclusion =
+  | 'noOutdoorSeating'
+  | 'rooftop'
+  | 'coffeeshop'
+  | 'membersClub'
+  | 'permitRefused'
+  | 'otherKind'
+  | 'noName'
+  | 'noPosition'
+  | 'unconfirmed';
+
+export interface Address {
+  /** As shown: "Damrak 93-H". */
+  readonly text: string;
+  /** Equal for two spellings of one address. Absent without a house number. */
+  readonly key?: string;
+}
+
+/** What one permit or one OSM feature says about a venue. */
+export interface Listing extends LatLon {
+  readonly source: 'permit' | 'osm';
+  readonly name: Name;
+  /** "n123", "w123" or "r123". */
+  readonly osmId?: string;
+  readonly category?: Category;
+  readonly exclusion?: Exclusion;
+  readonly confirmed: boolean;
+  readonly address?: Address;
+  readonly town?: string;
+  readonly website?: string;
+  readonly openingHours?: string;
+  readonly permitHours?: WeeklyHours;
+  readonly seating?: Geometry;
+}
+
+export interface Seating {
+  readonly kind: 'permit' | 'mapped';
+  readonly geometry: Geometry;
+}
+
+/** A terrace before its skyline is known. Its position is still the premises'. */
+export interface Venue extends Omit<Terrace, 'horizon' | 'position' | 'heights'> {
+  readonly seating?: Seating;
+  /** The names of the listings that were merged into it. */
+  readonly listedAs: readonly string[];
+}
+
+export interface LeftOut<Reason = Exclusion> {
+  readonly name: string;
+  readonly municipality: string;
+  readonly reason: Reason;
+}

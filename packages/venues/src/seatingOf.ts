@@ -1,0 +1,35 @@
+import type { Geometry, Position } from 'geojson';
+import { cornersOf, metresTo, polygonsOf } from './geometry';
+import type { Group } from './groupListings';
+import type { Seating } from './model';
+
+/** In Amsterdam's register, true terraces lie up to 140 m from their address and misfiled ones 250 m or more. */
+const MAX_TERRACE_DISTANCE_M = 150;
+
+/** The permit's polygon, else the venue's own mapped seating, else the seating mapped beside it. */
+export function seatingOf(group: Group, beside: readonly Geometry[]): Seating | undefined {
+  const given = (source: string) =>
+    group.flatMap((listing) => (listing.source === source && listing.seating) || []);
+
+  const permitted = distinctPolygons(given('permit')).filter((coordinates) =>
+    group.some((at) => metresTo({ type: 'Polygon', coordinates }, at) <= MAX_TERRACE_DISTANCE_M),
+  );
+  if (permitted.length) {
+    return { kind: 'permit', geometry: { type: 'MultiPolygon', coordinates: permitted } };
+  }
+
+  const own = given('osm');
+  const mapped = own.length ? own : beside;
+  if (mapped.length < 2) return mapped[0] && { kind: 'mapped', geometry: mapped[0] };
+  const areas = distinctPolygons(mapped);
+  const geometry: Geometry = areas.length
+    ? { type: 'MultiPolygon', coordinates: areas }
+    : { type: 'MultiPoint', coordinates: mapped.flatMap(cornersOf) };
+  return { kind: 'mapped', geometry };
+}
+
+function distinctPolygons(geometries: readonly Geometry[]): Position[][][] {
+  return [
+    ...new Map(geometries.flatMap(polygonsOf).map((rings) => [String(rings), rings])).values(),
+  ];
+}

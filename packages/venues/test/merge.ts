@@ -1,0 +1,26 @@
+import { mergeVenues } from '../src';
+
+/** Merges permits and OSM features given in one list, and municipalities as { name: polygon }. */
+export function merge(features, boundaries = {}) {
+  const isPermit = ({ properties }) => 'zaaknaam' in properties;
+  return mergeVenues({
+    venues: features.filter((feature) => !isPermit(feature)),
+    permits: features.filter(isPermit).map((it) => ({ ...it, premises: it.properties.locatie })),
+    municipalities: Object.entries(boundaries).map(([name, { coordinates }]) => ({
+      name,
+      geometry: { type: 'MultiPolygon', coordinates: [coordinates] },
+    })),
+  });
+}
+
+export const namesOf = (features, boundaries?) =>
+  merge(features, boundaries)
+    .venues.map(({ name }) => name)
+    .sort();
+
+/** The one venue that the features describe. */
+export function only(...features) {
+  const { venues } = merge(features);
+  if (venues.length !== 1) throw new Error(`Expected one venue, got ${venues.length}`);
+  return venues[0];
+}
