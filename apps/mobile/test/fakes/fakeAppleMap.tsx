@@ -11,7 +11,17 @@ export default function MapView({ ref, ...props }: any) {
   return <View {...props} />;
 }
 
+/** What the native side would have been asked to do. */
+export const markerLog = {
+  mounts: 0,
+  /** The identifier of each marker that was rendered. */
+  renders: [] as string[],
+  reset: () => Object.assign(markerLog, { mounts: 0, renders: [] }),
+};
+
 export function Marker({ ref, ...props }: any) {
+  useEffect(() => void markerLog.mounts++, []);
+  useEffect(() => void markerLog.renders.push(props.identifier));
   useImperativeHandle(ref, () => ({ showCallout() {}, hideCallout() {} }));
   return <View testID="marker" {...props} />;
 }

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useOpenWebsite } from '../../hooks/useOpenWebsite';
+import { radius, space } from '../../theme/tokens';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const CREDITS = [
+  { name: '© OpenMapTiles', url: 'https://www.openmaptiles.org/' },
+  { name: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+];
+
+/** WCAG's least target size. Anything larger would take taps that are meant for pins. */
+const TARGET_SIZE = 24;
+
+/** The credits that the tiles' licences ask for, `bottom` points above the map's lower edge. */
+export const MapCredits = memo(function MapCredits({ bottom }: { bottom: number }) {
+  const { colors } = useTheme();
+  const open = useOpenWebsite();
+  return (
+    <View style={[styles.credits, { bottom }]}>
+      <View style={[styles.ground, { backgroundColor: colors.page }]} />
+      {CREDITS.map(({ name, url }) => (
+        <Touchable key={url} role="link" onPress={() => open(url)} style={styles.link}>
+          <Text tone="quietText" style={styles.text} maxFontSizeMultiplier={1.3}>
+            {name}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  credits: { position: 'absolute', left: space.sm, flexDirection: 'row' },
+  ground: {
+    position: 'absolute',
+    inset: 0,
+    marginVertical: 4,
+    borderRadius: radius.sm,
+    opacity: 0.85,
+  },
+  link: { minHeight: TARGET_SIZE, justifyContent: 'center', paddingHorizontal: space.xs },
+  text: { fontSize: 10, lineHeight: 14 },
+});

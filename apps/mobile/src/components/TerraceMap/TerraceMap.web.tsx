@@ -1,0 +1,64 @@
+import { markerAt } from '@sunny/terraces';
+import type { GeoJSONSource } from 'maplibre-gl';
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../contexts/LanguageContext';
+import { GLIDE_MS } from './cameraLimits';
+import { MapCredits } from './MapCredits';
+import { pressMarker } from './pressMarker';
+import { SOURCES } from './style/sources';
+import { useMapStyle } from './style/useMapStyle';
+import type { Camera } from '../../types/view';
+import type { TerraceMapProps } from './types';
+import { useHighlights } from './useHighlights';
+import { MAPLIBRE_LIMITS, useMarkers } from './useMarkers';
+import { useTarget } from './useTarget';
+import { ClusterMarker } from './web/ClusterMarker';
+import { PinPainter } from './web/PinPainter';
+import { useMap } from './web/useMap';
+import { useMapEvents } from './web/useMapEvents';
+
+/** The map in a browser, drawn by maplibre-gl. */
+export function TerraceMap(props: TerraceMapProps) {
+  const { label } = useStrings().map;
+  const style = useMapStyle();
+  const container = useRef<HTMLDivElement>(null);
+  const loaded = useMap(container, style, props);
+  const map = loaded?.map;
+  const { layout, looks, follow } = useMarkers(props, MAPLIBRE_LIMITS);
+  const highlights = useHighlights(props);
+
+  const painter = useMemo(() => map && new PinPainter(map), [map]);
+  useLayoutEffect(() => painter?.paint(layout.pins, looks.pins), [painter, layout, looks]);
+
+  useEffect(() => {
+    void map?.getSource<GeoJSONSource>(SOURCES.highlights)?.setData(highlights);
+  }, [map, highlights]);
+
+  useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+
+  // MapLibre jumps instead when the user prefers reduced motion.
+  const goTo = ({ center, zoom }: Camera) => map?.flyTo({ center, zoom, duration: GLIDE_MS });
+  useTarget(props.target, map !== undefined, goTo);
+
+  useMapEvents(map, {
+    onMove: follow,
+    onSettled: props.onSettled,
+    onPress: (place, zoom) => pressMarker(markerAt(layout, looks, place, zoom), props, goTo),
+    isPressable: (place, zoom) => markerAt(layout, looks, place, zoom) !== undefined,
+  });
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: style.groundColor }]}>
+      <div ref={container} data-testid="terrace-map" style={{ flex: 1 }} />
+      {loaded &&
+        layout.clusters.map(({ key, lat, lon }, index) => {
+          const look = looks.clusters[index];
+          return look?.total ? (
+            <ClusterMarker key={key} lat={lat} lon={lon} {...loaded} {...look} />
+          ) : null;
+        })}
+      {loaded && style.hasTiles && <MapCredits bottom={props.insets.bottom} />}
+    </View>
+  );
+}

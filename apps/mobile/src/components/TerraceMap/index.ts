@@ -1,0 +1,1 @@
+export { TerraceMap } from './TerraceMap';

@@ -1,0 +1,5 @@
+import { useReducedMotion } from 'react-native-reanimated';
+import { GLIDE_MS } from './cameraLimits';
+
+/** How long a phone's camera may take to move. Neither native map minds the setting by itself. */
+export const useGlideMs = () => (useReducedMotion() ? 0 : GLIDE_MS);

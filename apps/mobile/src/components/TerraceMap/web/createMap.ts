@@ -1,0 +1,47 @@
+import type { Map, StyleSpecification, VectorTileSource } from 'maplibre-gl';
+import { ZOOM_RANGE } from '../cameraLimits';
+import { SOURCES } from '../style/sources';
+import type { Camera } from '../../../types/view';
+import type { MapLibre } from './loadMapLibre';
+
+/** A flat, north-up map. It throws where the browser has no WebGL. */
+export function createMap(
+  library: MapLibre,
+  container: HTMLElement,
+  style: StyleSpecification,
+  { center, zoom }: Camera,
+): Map {
+  const map = new library.Map({
+    container,
+    style,
+    center,
+    zoom,
+    ...ZOOM_RANGE,
+    maxPitch: 0,
+    dragRotate: false,
+    touchPitch: false,
+    renderWorldCopies: false,
+    attributionControl: false,
+    // The style is bundled, and a test validates it.
+    validateStyle: false,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+
+  // A missing tile leaves the plain ground, as it should offline. Any other error is a fault.
+  map.on('error', (event) => {
+    if (!('sourceId' in event && event.sourceId === SOURCES.tiles)) console.error(event.error);
+  });
+
+  // MapLibre asks for the tiles' address only once, which fails when the app starts offline.
+  function reloadTiles() {
+    const tiles = map.getSource<VectorTileSource>(SOURCES.tiles);
+    tiles?.setUrl(tiles.url);
+  }
+  window.addEventListener('online', reloadTiles);
+  map.on('remove', () => window.removeEventListener('online', reloadTiles));
+
+  // Browser tests and the benchmark read from here what is drawn.
+  Object.assign(container, { maplibre: map });
+  return map;
+}
