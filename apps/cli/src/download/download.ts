@@ -32,7 +32,8 @@ export async function download(options: DownloadOptions): Promise<DownloadReport
   // Offline, this fails before anything is written.
   for (const needed of [services.municipalities, services.overpass, services.buildings]) needed();
 
-  return withWorkFolder(out, refresh, async ({ cache, allowance, staged, date }) => {
+  const wish = { area: area === 'country' ? '' : area.municipality, refresh };
+  return withWorkFolder(out, wish, async ({ cache, allowance, staged, date }) => {
     const client = new ServiceClient(allowance, progress, wait);
     const job: Job = { services, client, cache, staged, progress };
 

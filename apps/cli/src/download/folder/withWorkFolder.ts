@@ -2,12 +2,12 @@ import { wallClock } from '@sunny/sun';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { lock } from 'proper-lockfile';
-import { z } from 'zod';
 import { currentTime } from '../../clock';
 import { fileError } from '../../fileError';
 import { UserError } from '../../UserError';
 import { writeWhole } from '../../writeWhole';
 import { DailyAllowance } from './DailyAllowance';
+import { nextRun, runSchema, type Wish } from './nextRun';
 import { readNote } from './readNote';
 import { ReplyCache } from './ReplyCache';
 import { StagedSources } from './StagedSources';
@@ -21,35 +21,21 @@ interface WorkFolder {
 }
 
 const WORK_FOLDER = '.download';
-const DAY_MS = 24 * 3_600_000;
-const RESUME_WITHIN_MS = 14 * DAY_MS;
-const REUSE_FINISHED_WITHIN_MS = DAY_MS;
 
-/** Raise the format when cached values change shape. */
-const CACHE_FORMAT = 1;
-const runSchema = z.object({
-  format: z.literal(CACHE_FORMAT),
-  startedMs: z.number(),
-  expiresMs: z.number(),
-});
-
-/** Runs a download in `out`/.download, alone. The cache expires whole, so its parts belong together. */
+/** Runs a download in `out`/.download, with no other download beside it. */
 export async function withWorkFolder<Result>(
   out: string,
-  refresh: boolean,
+  wish: Wish,
   job: (work: WorkFolder) => Promise<Result>,
 ): Promise<Result> {
   const inWork = (name: string) => path.join(out, WORK_FOLDER, name);
   let release: (() => Promise<void>) | undefined;
   try {
     release = await claim(out);
-    let run = await readNote(inWork('run.json'), runSchema);
-    if (!run || refresh || currentTime() >= run.expiresMs) {
-      await rm(inWork('replies'), { recursive: true, force: true });
-      const startedMs = currentTime();
-      run = { format: CACHE_FORMAT, startedMs, expiresMs: startedMs + RESUME_WITHIN_MS };
-      await writeWhole(inWork('run.json'), JSON.stringify(run));
-    }
+    const last = await readNote(inWork('run.json'), runSchema);
+    const { run, keepsCache } = nextRun(last, wish, currentTime());
+    if (!keepsCache) await rm(inWork('replies'), { recursive: true, force: true });
+    await writeWhole(inWork('run.json'), JSON.stringify(run));
     await rm(inWork('stage'), { recursive: true, force: true });
     await mkdir(inWork('stage'));
 
@@ -60,8 +46,8 @@ export async function withWorkFolder<Result>(
       date: wallClock(run.startedMs).date,
     });
 
-    const expiresMs = Math.min(run.expiresMs, currentTime() + REUSE_FINISHED_WITHIN_MS);
-    await writeWhole(inWork('run.json'), JSON.stringify({ ...run, expiresMs }));
+    run.finishedMs ??= currentTime();
+    await writeWhole(inWork('run.json'), JSON.stringify(run));
     return result;
   } catch (error) {
     throw error instanceof Error && 'syscall' in error ? fileError('write', out, error) : error;

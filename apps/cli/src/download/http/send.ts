@@ -1,3 +1,4 @@
+import { isLoopback } from '@sunny/settings';
 import axios, { isAxiosError } from 'axios';
 import cliPackage from '../../../package.json';
 import type { Service } from './describeServices';
@@ -20,7 +21,6 @@ export interface Reply {
 const USER_AGENT = `sunny-terraces/${cliPackage.version} (Sunny Terrace Finder dataset builder)`;
 const MAX_REPLY_BYTES = 200e6;
 const MAX_TRANSFER_MS = 300_000;
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const UNREACHABLE = /^(ENOTFOUND|EAI_AGAIN|ENETUNREACH|EHOSTUNREACH|ECONNREFUSED|ETIMEDOUT)$/;
 
 /** Makes one request, follows no redirect, and returns the reply whatever its status. */
@@ -38,7 +38,7 @@ export async function send(service: Service, { url, form }: Request): Promise<Re
       signal: AbortSignal.timeout(service.silenceMs + MAX_TRANSFER_MS),
       transitional: { clarifyTimeoutError: true },
       // A proxy from the environment is an outside host.
-      proxy: LOOPBACK.test(new URL(url).hostname) ? false : undefined,
+      proxy: isLoopback(url) ? false : undefined,
     });
     return { status, body: data, location: headers.location, retryAfter: headers['retry-after'] };
   } catch (error) {

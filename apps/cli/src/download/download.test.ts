@@ -1,0 +1,154 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { runCommand } from '../../test/runCommand';
+import { compareDatasets } from './testing/compareDatasets';
+import { setUpDownload } from './testing/setUpDownload';
+import { at, SCENE } from './testing/writeScene';
+
+const covers = (areas, place) =>
+  areas.some(({ geometry }) => booleanPointInPolygon(place, geometry));
+const creditsIn = (out) => JSON.parse(readFileSync(path.join(out, 'sources.json'), 'utf8'));
+
+test('the command downloads sources that build to the same sun as the originals', async () => {
+  const { folder, sources, out, standIns } = await setUpDownload();
+  const { exitCode, stdout } = await runCommand(
+    ['download', '--country', '--out', out],
+    standIns.env,
+  );
+  expect(exitCode).toBe(0);
+  expect(stdout).toMatch(/Downloaded the Netherlands.*venues +6.*3DBAG +\d+/s);
+
+  const [direct, downloaded] = [path.join(folder, 'a.json'), path.join(folder, 'b.json')];
+  await runCommand(['build', '--sources', sources, '--out', direct]);
+  await runCommand(['build', '--sources', out, '--out', downloaded]);
+  const comparison = await compareDatasets(direct, downloaded);
+  expect(comparison).toMatchObject({ direct: 7, downloaded: 7, missing: [] });
+  expect(comparison.meanMinutesApart).toBeLessThan(1);
+});
+
+test('venues keep their OSM id and tags, and seating keeps its area', async () => {
+  const { run, layer } = await setUpDownload();
+  await run();
+  const venues = await layer('venues');
+  expect(venues.map(({ id, geometry }) => [id, geometry.type])).toEqual([
+    ['node/1', 'Point'],
+    ['node/2', 'Point'],
+    ['way/3', 'Point'],
+    ['way/4', 'Polygon'],
+    ['way/5', 'Polygon'],
+  ]);
+  expect(venues[0].properties).toEqual(SCENE.venues[0].properties);
+  expect(venues[0].geometry.coordinates).toEqual(at(-60, -2));
+});
+
+test('water is put together from its pieces, and a roundabout stays a line', async () => {
+  const { run, layer } = await setUpDownload();
+  await run();
+  const water = await layer('water');
+  expect(water.map(({ id }) => id)).toEqual(['relation/7']);
+  expect([covers(water, at(-100, 32)), covers(water, at(-85, 32))]).toEqual([true, false]);
+  const streets = await layer('streets');
+  const shapeOf = (kind) => streets.find((one) => one.properties.highway === kind).geometry.type;
+  expect([shapeOf('tertiary'), shapeOf('pedestrian')]).toEqual(['LineString', 'Polygon']);
+});
+
+test('each roof part comes once, above its own ground, and of the far ones only the tall', async () => {
+  const { run, layer } = await setUpDownload();
+  await run();
+  const parts = await layer('buildings');
+  const fidOf = ({ id }) => Number(id.split('.')[1]);
+  const [houses, courtyard, tower] = [SCENE.buildings.slice(0, 60), 60, 62];
+  const expected = [...houses, SCENE.buildings[courtyard], SCENE.buildings[tower]];
+  expect(
+    parts
+      .sort((a, b) => fidOf(a) - fidOf(b))
+      .map(({ properties, geometry }) => [properties, geometry.coordinates]),
+  ).toEqual(expected.map(({ properties, geometry }) => [properties, [geometry.coordinates]]));
+});
+
+test('coverage holds the cells that were asked in full, and no others', async () => {
+  const { run, layer } = await setUpDownload();
+  await run();
+  const coverage = await layer('coverage');
+  expect(coverage).toHaveLength(4);
+  const places = [at(0, 0), at(-990, 990), at(1010, 0), at(-1670, -2000)];
+  expect(places.map((place) => covers(coverage, place))).toEqual([true, true, false, false]);
+});
+
+test('a venue in a cell without buildings is left outside the coverage, with a note', async () => {
+  const buildings = SCENE.buildings.toSpliced(61, 1);
+  const { run, layer, notes } = await setUpDownload({ ...SCENE, buildings });
+  await run({ area: 'country' });
+  expect(covers(await layer('coverage'), at(2505, 502))).toBe(false);
+  expect(notes).toEqual([expect.stringContaining('without buildings: 1')]);
+});
+
+test('permits come in degrees under their own field names, the terrace as the geometry', async () => {
+  const { run, layer } = await setUpDownload();
+  await run();
+  const [withTerrace, withoutTerrace, withoutAddress] = await layer('permits');
+  expect(withTerrace.properties).toMatchObject(SCENE.permits[0].properties);
+  expect(withTerrace.geometry.coordinates).toEqual([SCENE.permits[0].geometry.coordinates]);
+  expect([withoutTerrace.geometry, withoutAddress.properties.locatie]).toEqual([null, null]);
+});
+
+test('one permit with a negated x loses its shape and is named', async () => {
+  const { run, fail, layer, notes } = await setUpDownload({
+    ...SCENE,
+    permits: Array(20).fill(SCENE.permits[0]),
+  });
+  fail('permits', ({ body }) => ({
+    body: JSON.stringify(body).replace('"coordinates":[[[[', '$&-'),
+  }));
+  await run();
+  expect((await layer('permits')).filter(({ geometry }) => !geometry)).toHaveLength(1);
+  expect(notes).toEqual([expect.stringContaining('"Zonzijde"')]);
+});
+
+test('small pages give the same files as large ones', async () => {
+  const { run, standIns, published, asksOf } = await setUpDownload();
+  await run({ area: 'country' });
+  const whole = published().filter(([name]) => !name.startsWith('municipalities'));
+  standIns.pageLimit = 1;
+  standIns.log.length = 0;
+  const { counts } = await run({ area: 'country', refresh: true });
+  expect(published()).toEqual(expect.arrayContaining(whole));
+  expect(counts.get('municipalities')).toBe(2);
+  expect([asksOf('municipalities').length, asksOf('permits').length]).toEqual([2, 3]);
+});
+
+test('sources.json dates and credits each source', async () => {
+  const { run, out } = await setUpDownload();
+  await run();
+  const credits = creditsIn(out);
+  expect(credits.map(({ credit }) => credit)).toEqual([
+    '© OpenStreetMap contributors',
+    '© 3DBAG by tudelft3d and 3DGI, adapted',
+    'Gemeente Amsterdam, adapted',
+    'Kadaster, through PDOK',
+  ]);
+  expect(credits[0].date).toBe('2026-12-30');
+  for (const { date } of credits) expect(date).toMatch(/^\d{4}-\d\d-\d\d$/);
+});
+
+test('another municipality replaces the first, and has no permits to ask for or credit', async () => {
+  const { run, out, layer, asksOf } = await setUpDownload();
+  await run();
+  const { area } = await run({ area: { municipality: 'den haag' }, refresh: true });
+  expect(area).toBe("'s-Gravenhage");
+  expect((await layer('venues')).map(({ id }) => id)).toEqual(['node/6']);
+  expect((await layer('municipalities')).map((one) => one.properties.naam)).toEqual([area]);
+  expect([await layer('permits'), asksOf('permits').length]).toEqual([[], 1]);
+  expect(JSON.stringify(creditsIn(out))).not.toContain('Amsterdam');
+});
+
+test('an unknown municipality is one clear line from the command', async () => {
+  const { out, standIns } = await setUpDownload();
+  const args = ['download', '--municipality', 'Amsterdan', '--out', out];
+  const { exitCode, stdout, stderr } = await runCommand(args, standIns.env);
+  expect([exitCode, stdout]).toEqual([1, '']);
+  expect(stderr).toMatch(/no municipality "Amsterdan"\. Did you mean "Amsterdam"\?\n$/);
+  expect(existsSync(path.join(out, 'buildings'))).toBe(false);
+});

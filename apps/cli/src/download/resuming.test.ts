@@ -1,0 +1,152 @@
+import { once } from 'node:events';
+import { mkdirSync, readdirSync, readFileSync, rmSync, truncateSync } from 'node:fs';
+import path from 'node:path';
+import { afterEach, expect, test, vi } from 'vitest';
+import { startCommand } from '../../test/runCommand';
+import { currentTime } from '../clock';
+import { listSourceFiles } from '../sources/listSourceFiles';
+import { writeWhole } from '../writeWhole';
+import { formatDownloadReport } from './formatDownloadReport';
+import { setUpDownload } from './testing/setUpDownload';
+
+afterEach(() => vi.useRealTimers());
+
+const passHours = (hours) => vi.setSystemTime(currentTime() + hours * 3_600_000);
+const refusal = { status: 400, body: '' };
+
+test('after a break at any request, it asks nothing good again and ends with the same files', async () => {
+  const { run, standIns, published, out } = await setUpDownload();
+  await run();
+  const whole = published();
+  const total = standIns.log.length;
+
+  for (let breakAt = 1; breakAt <= total; breakAt++) {
+    rmSync(out, { recursive: true });
+    standIns.log.length = 0;
+    const kept = new Set();
+    const keyOf = ({ url, query }) => query ?? url.href;
+    standIns.fault = (asked, { body }) => {
+      if (standIns.log.length === breakAt) return refusal;
+      if (standIns.log.length < breakAt && body.numberMatched !== 0) kept.add(keyOf(asked));
+    };
+    await expect(run()).rejects.toThrow('answered 400');
+    await expect(listSourceFiles(out)).rejects.toThrow();
+
+    await run();
+    expect(standIns.log.slice(breakAt).filter((asked) => kept.has(keyOf(asked)))).toEqual([]);
+    expect(published()).toEqual(whole);
+  }
+});
+
+test('a killed command leaves nothing that builds, and the next run finishes it', async () => {
+  const { run, out, standIns, fail, asksOf } = await setUpDownload();
+  const child = startCommand(
+    ['download', '--municipality', 'Amsterdam', '--out', out],
+    standIns.env,
+  );
+  fail('buildings', () => void child.kill('SIGKILL'));
+  expect(await once(child, 'close')).toEqual([null, 'SIGKILL']);
+  await expect(listSourceFiles(out)).rejects.toThrow();
+
+  // Its lock is still there, and goes stale.
+  passHours(1);
+  expect((await run()).counts.get('buildings')).toBe(62);
+  expect(asksOf('permits')).toHaveLength(1);
+});
+
+test('a break while the layers are swapped leaves nothing that builds, and is mended offline', async () => {
+  const { run, out, standIns, published } = await setUpDownload();
+  await run();
+  const whole = published();
+  const inTheWay = path.join(out, 'water/osm.geojsonl.gz');
+  rmSync(inTheWay);
+  mkdirSync(inTheWay);
+  await expect(run()).rejects.toThrow(`Cannot write ${out}`);
+  await expect(listSourceFiles(out)).rejects.toThrow();
+
+  rmSync(inTheWay, { recursive: true });
+  standIns.close();
+  await run();
+  expect(published()).toEqual(whole);
+});
+
+test('a finished download is reused for a day, and then refreshed', async () => {
+  const { run, standIns, fail, layer } = await setUpDownload();
+  await run();
+  fail('overpass', ({ body }) => ({ body: JSON.stringify(body).replace('De Hoek', 'De Bocht') }));
+  const names = async () => (await layer('venues')).map(({ properties }) => properties.name);
+
+  standIns.log.length = 0;
+  passHours(23);
+  expect(formatDownloadReport(await run())).toContain('Everything came from the cache');
+  expect(standIns.log).toEqual([]);
+  passHours(2);
+  await run();
+  expect(await names()).toContain('De Bocht');
+});
+
+test.each([
+  [13, 1],
+  [15, 2],
+])('resumed after %i days, it has asked for the permits %i times', async (days, times) => {
+  const { run, fail, asksOf } = await setUpDownload();
+  fail('buildings', () => refusal, 1);
+  await expect(run()).rejects.toThrow();
+  passHours(days * 24);
+  await run();
+  expect(asksOf('permits')).toHaveLength(times);
+});
+
+test('a refresh that broke off is resumed by the same command', async () => {
+  const { run, fail, asksOf } = await setUpDownload();
+  await run();
+  fail('buildings', () => refusal, 1);
+  await expect(run({ refresh: true })).rejects.toThrow();
+  await run({ refresh: true });
+  expect(asksOf('permits')).toHaveLength(2);
+});
+
+test('a larger download that follows a finished one has its own time to resume', async () => {
+  const { run, fail, asksOf } = await setUpDownload();
+  await run();
+  fail('overpass', () => refusal, 1);
+  await expect(run({ area: 'country' })).rejects.toThrow();
+  passHours(48);
+  await run({ area: 'country' });
+  expect(asksOf('permits')).toHaveLength(1);
+});
+
+test('damaged cache entries are asked for again', async () => {
+  const { run, out, published } = await setUpDownload();
+  await run();
+  const whole = published();
+  const cache = path.join(out, '.download/replies');
+  for (const name of readdirSync(cache)) truncateSync(path.join(cache, name), 15);
+  expect((await run()).traffic.size).toBe(4);
+  expect(published()).toEqual(whole);
+});
+
+test('it keeps files that were added to its folder', async () => {
+  const { run, out } = await setUpDownload();
+  await run();
+  const own = path.join(out, 'buildings/mine.geojsonl');
+  await writeWhole(own, 'mine');
+  await run({ refresh: true });
+  expect(readFileSync(own, 'utf8')).toBe('mine');
+});
+
+test('it refuses a folder that is not its own, and a file', async () => {
+  const { run, sources, standIns } = await setUpDownload();
+  const before = readdirSync(sources, { recursive: true });
+  await expect(run({ out: sources })).rejects.toThrow('holds files that no download put there');
+  const file = path.join(sources, 'water/scene.geojsonl');
+  await expect(run({ out: file })).rejects.toThrow(`Cannot write ${file}`);
+  expect([readdirSync(sources, { recursive: true }), standIns.log]).toEqual([before, []]);
+});
+
+test('two downloads into one folder take turns', async () => {
+  const { run, standIns, layer } = await setUpDownload();
+  await Promise.all([run(), run()]);
+  expect(standIns.mostAtOnce).toBe(1);
+  expect(await layer('buildings')).toHaveLength(62);
+});

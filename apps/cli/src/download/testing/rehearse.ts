@@ -1,0 +1,51 @@
+// Downloads SUNNY_SOURCES through the stand-ins, and compares its build with a direct one.
+import { readSettings } from '@sunny/settings';
+import { mkdtemp, rm } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { runCommand } from '../../../test/runCommand';
+import { withProgress } from '../../withProgress';
+import { download } from '../download';
+import { formatDownloadReport } from '../formatDownloadReport';
+import { compareDatasets } from './compareDatasets';
+import { startStandIns } from './startStandIns';
+
+const sources = readSettings(process.env).sourcesFolder;
+if (!sources) throw new Error('Set SUNNY_SOURCES to a sources folder.');
+const [, , municipality] = process.argv;
+
+const folder = await mkdtemp(path.join(os.tmpdir(), 'sunny-rehearsal-'));
+const standIns = await startStandIns(sources);
+
+async function build(from: string, name: string): Promise<string> {
+  const out = path.join(folder, name);
+  const only = municipality ? ['--municipality', municipality] : [];
+  const { exitCode, stderr } = await runCommand([
+    'build',
+    '--sources',
+    from,
+    '--out',
+    out,
+    ...only,
+  ]);
+  if (exitCode !== 0) throw new Error(stderr);
+  return out;
+}
+
+try {
+  const report = await withProgress((progress) =>
+    download({
+      area: municipality ? { municipality } : 'country',
+      out: path.join(folder, 'sources'),
+      services: readSettings(standIns.env).services,
+      progress,
+      wait: async () => {},
+    }),
+  );
+  console.log(formatDownloadReport(report));
+  const direct = await build(sources, 'direct.json');
+  console.log(await compareDatasets(direct, await build(report.out, 'downloaded.json')));
+} finally {
+  standIns.close();
+  await rm(folder, { recursive: true });
+}

@@ -1,0 +1,66 @@
+import { readSettings } from '@sunny/settings';
+import type { SourceFeature } from '@sunny/venues';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { onTestFinished } from 'vitest';
+import { temporaryFolder } from '../../../test/temporaryFolder';
+import { silentProgress } from '../../Progress';
+import type { Layer } from '../../sources/listSourceFiles';
+import { download } from '../download';
+import { readLayers } from './readLayers';
+import { startStandIns } from './startStandIns';
+import type { Answer, Asked, ServiceName } from './types';
+import { SCENE, writeScene } from './writeScene';
+
+type Options = Partial<Parameters<typeof download>[0]> & { env?: Record<string, string> };
+
+/** A scene behind stand-ins, and a download from them that notes its waits and skips them. */
+export async function setUpDownload(scene = SCENE) {
+  const folder = temporaryFolder();
+  const [sources, out] = [path.join(folder, 'scene'), path.join(folder, 'out')];
+  await writeScene(sources, scene);
+  const standIns = await startStandIns(sources);
+  onTestFinished(standIns.close);
+  const waits: number[] = [];
+  const notes: string[] = [];
+
+  const run = ({ env, ...options }: Options = {}) =>
+    download({
+      area: { municipality: 'Amsterdam' },
+      out,
+      services: readSettings({ ...standIns.env, ...env }).services,
+      progress: { ...silentProgress, note: (text) => notes.push(text) },
+      wait: async (ms) => waits.push(ms),
+      ...options,
+    });
+
+  /** Lets one service fail, for ever or some times. */
+  const fail = (
+    service: ServiceName,
+    spoil: (good: Answer, asked: Asked) => Answer | undefined,
+    times = Infinity,
+  ) => {
+    standIns.fault = (asked, good) => {
+      const bad = asked.service === service && times > 0 ? spoil(good, asked) : undefined;
+      if (bad) times--;
+      return bad;
+    };
+  };
+
+  const layer = async (name: Layer) => {
+    const features: SourceFeature[] = [];
+    await readLayers(out, [name], (feature) => features.push(feature));
+    return features;
+  };
+
+  /** The bytes of every file that `build` could see. */
+  const published = () =>
+    readdirSync(out, { recursive: true, encoding: 'utf8' })
+      .filter((name) => /^[^.].*\.(gz|json)$/.test(name))
+      .sort()
+      .map((name) => [name, readFileSync(path.join(out, name), 'base64')]);
+
+  const asksOf = (service: ServiceName) => standIns.log.filter((one) => one.service === service);
+
+  return { folder, sources, out, standIns, waits, notes, run, fail, layer, published, asksOf };
+}
