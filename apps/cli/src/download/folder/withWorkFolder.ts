@@ -11,6 +11,7 @@ import { nextRun, runSchema, type Wish } from './nextRun';
 import { readNote } from './readNote';
 import { ReplyCache } from './ReplyCache';
 import { StagedSources } from './StagedSources';
+import { WORK_FOLDER } from './workFolder';
 
 interface WorkFolder {
   cache: ReplyCache;
@@ -19,8 +20,6 @@ interface WorkFolder {
   /** The day of the oldest cached reply. */
   date: string;
 }
-
-const WORK_FOLDER = '.download';
 
 /** Runs a download in `out`/.download, with no other download beside it. */
 export async function withWorkFolder<Result>(

@@ -16,15 +16,16 @@ const lettersOf = (name: string) =>
     .replace(/^\s*gemeente\s+|[^a-z\d]/g, '');
 
 /** Finds a municipality by name or code, whatever the case, accents and punctuation. */
-export function findMunicipality<Municipality extends { name: string; code: string }>(
+export function findMunicipality<Municipality extends { name: string; code?: string }>(
   municipalities: readonly Municipality[],
   typed: string,
+  where = 'The Netherlands',
 ): Municipality {
   const shown = typed.slice(0, MAX_NAME_LENGTH);
   const wanted = OFFICIAL_NAMES.get(lettersOf(shown)) ?? lettersOf(shown);
 
   const exact = municipalities.find(({ name, code }) =>
-    [lettersOf(name), code, `gm${code}`].includes(wanted),
+    [lettersOf(name), code, code && `gm${code}`].includes(wanted),
   );
   // Namesakes carry their province, as in "Bergen (L)", and Nuenen its two other villages.
   const byStem = municipalities.filter(
@@ -40,5 +41,5 @@ export function findMunicipality<Municipality extends { name: string; code: stri
     alike.length > 0
       ? `Did you mean ${listed(alike.slice(0, 3))}?`
       : 'For a village or a district, name the municipality that it lies in.';
-  throw new UserError(`The Netherlands has no municipality "${shown}". ${advice}`);
+  throw new UserError(`${where} has no municipality "${shown}". ${advice}`);
 }
