@@ -1,11 +1,10 @@
 // Expo transpiles only this file; tsx lets it import the TypeScript around it.
 import 'tsx/cjs';
 import { readSettings } from '@sunny/settings';
-import { WIDGET_NAME, wording } from '@sunny/widget';
 import type { ExpoConfig } from 'expo/config';
-import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 import { version } from './package.json';
 import { readStoreSettings } from './plugins/readStoreSettings';
+import { pickerTexts } from './plugins/withAndroidWidget';
 
 const { bundleId, appleTeamId, buildNumber, easProjectId } = readStoreSettings(process.env);
 
@@ -17,22 +16,10 @@ const LOCATION_REASON = {
   nl: 'Je locatie wordt gebruikt om de dichtstbijzijnde terrassen in de zon te vinden. Hij blijft op je telefoon.',
 };
 
-const androidWidgets: WithAndroidWidgetsParams = {
-  widgets: [
-    {
-      name: WIDGET_NAME,
-      label: wording.en.title,
-      description: wording.en.description,
-      minWidth: '110dp',
-      minHeight: '110dp',
-      targetCellWidth: 2,
-      targetCellHeight: 2,
-      resizeMode: 'horizontal|vertical',
-      // The shortest period that Android allows.
-      updatePeriodMillis: 30 * 60_000,
-    },
-  ],
-};
+const localeOf = (language: keyof typeof LOCATION_REASON) => ({
+  ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASON[language] },
+  android: pickerTexts(language),
+});
 
 export default {
   name: 'Sunny Terraces',
@@ -42,10 +29,7 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: {
-    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASON.en } },
-    nl: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_REASON.nl } },
-  },
+  locales: { en: localeOf('en'), nl: localeOf('nl') },
   extra: {
     settings: readSettings(process.env).app,
     appGroup,
@@ -59,7 +43,6 @@ export default {
     entitlements: { 'com.apple.security.application-groups': [appGroup] },
     infoPlist: {
       NSLocationWhenInUseUsageDescription: LOCATION_REASON.en,
-      LSApplicationQueriesSchemes: ['maps'],
     },
     // CocoaPods adds what React Native and the other pods declare.
     privacyManifests: {
@@ -107,6 +90,12 @@ export default {
         dark: { image: './assets/splash-dark.png', backgroundColor: '#12151F' },
       },
     ],
-    ['react-native-android-widget', androidWidgets],
+    ['react-native-permissions', { iosPermissions: ['LocationWhenInUse'] }],
+    './plugins/withAndroidWidget',
+    './plugins/withGeoQuery',
+    ['./plugins/withoutBackups', { appGroup }],
+    './plugins/withReleaseCheck',
+    './plugins/withWidgetFiles',
+    '@bacons/apple-targets',
   ],
 } satisfies ExpoConfig;

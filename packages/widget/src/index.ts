@@ -1,2 +1,12 @@
+export { MAX_ENTRIES } from './buildTimeline';
+export { entryAt, MAX_ROWS } from './entryAt';
 export { SHARED_STATE_KEY, WIDGET_NAME } from './names';
+export { formatSharedState, isAlreadyShared, parseSharedState } from './sharedState';
+export type { SharedState, WidgetSettings } from './sharedState';
+export { takeSnapshot } from './takeSnapshot';
+export { timelineFromShared, type TimelineRequest } from './timelineFromShared';
+export type { WidgetEntry, WidgetRow, WidgetTimeline } from './types';
 export { wording } from './wording';
+export { widgetColors } from './widgetColors';
+export { cellFilesOf } from './bundledCells';
+export { textFiles } from './textFiles';

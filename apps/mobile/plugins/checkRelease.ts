@@ -1,0 +1,14 @@
+// Xcode and Gradle run this in every release build. Both list lines that start with "error:".
+import { releaseProblems } from '@sunny/terraces';
+import { currentTime } from '../src/services/clock';
+import { readBundledDataset } from './readBundledDataset';
+
+const problems = releaseProblems(readBundledDataset().dataset, currentTime());
+
+if (problems.length > 0) {
+  for (const problem of problems) console.error(`error: ${problem}`);
+  console.error(
+    'error: Set SUNNY_DATASET to a dataset that is fit for release, and prebuild again.',
+  );
+  process.exitCode = 1;
+}

@@ -1,0 +1,1 @@
+export { WidgetPreview } from './WidgetPreview';
