@@ -2,13 +2,16 @@ import { cornersOf } from './geometry';
 import type { SourceFeature } from './model';
 import { textOf } from './tags';
 
-/** OSM itself allows 255. */
-const MAX_TEXT_CHARS = 500;
+/** OSM itself allows 255. Street and number together still fit a dataset's longest text. */
+const MAX_TEXT_CHARS = 400;
 const MAX_CORNERS = 20_000;
 
 const TEXT_KEYS = [
   'name',
   'brand',
+  'alt_name',
+  'old_name',
+  'official_name',
   'addr:street',
   'addr:housenumber',
   'addr:city',

@@ -1,6 +1,7 @@
+import { MINUTES_PER_DAY } from '@sunny/sun';
 import type { WeeklyHours } from '@sunny/terraces';
 import OpeningHours from 'opening_hours';
-import { MINUTES_PER_DAY, weeklyHoursOf } from './weeklyHoursOf';
+import { weeklyHoursOf } from './weeklyHoursOf';
 
 /** OSM allows 255. */
 const MAX_CHARS = 1000;

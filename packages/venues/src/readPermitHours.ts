@@ -1,7 +1,8 @@
+import { MINUTES_PER_DAY } from '@sunny/sun';
 import { MINUTES_PER_WEEK, type WeeklyHours } from '@sunny/terraces';
 import type { Tags } from './model';
 import { tagOf } from './tags';
-import { MINUTES_PER_DAY, weeklyHoursOf } from './weeklyHoursOf';
+import { weeklyHoursOf } from './weeklyHoursOf';
 
 /** The register's two periods, Sunday to Thursday and Friday to Saturday, with Monday as 0. */
 const PERIODS = [

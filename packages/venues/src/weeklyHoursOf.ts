@@ -1,7 +1,5 @@
 import { MINUTES_PER_WEEK, type WeeklyHours } from '@sunny/terraces';
 
-export const MINUTES_PER_DAY = 24 * 60;
-
 /** Sorts and joins spans in minutes since Monday 00:00, and wraps those that pass Sunday night. */
 export function weeklyHoursOf(spans: WeeklyHours): WeeklyHours {
   const inWeek = spans

@@ -5,6 +5,7 @@ import { readSources } from '../sources/readSources';
 import { UserError } from '../UserError';
 import type { BuildReport } from './BuildReport';
 import { buildTerraces, type BuildOptions } from './buildTerraces';
+import { checkOutput } from './checkOutput';
 import { formatDropped, formatSkipped } from './formatReport';
 import { saveDataset } from './saveDataset';
 
@@ -17,6 +18,7 @@ interface DatasetOptions extends BuildOptions {
 export async function buildDataset(options: DatasetOptions): Promise<BuildReport> {
   const { sources: folder, out, progress } = options;
   const { files, ignored } = await listSourceFiles(folder);
+  await checkOutput(out, files);
   const credits = await readCredits(folder, files);
   const sources = await readSources(files, progress);
   const { scene, skipped } = sources;

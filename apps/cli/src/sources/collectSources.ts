@@ -1,4 +1,5 @@
 import { SceneBuilder, type SceneData } from '@sunny/skyline';
+import { MAX_TEXT_LENGTH } from '@sunny/terraces';
 import {
   faultOfVenue,
   polygonsOf,
@@ -50,7 +51,7 @@ export function collectSources({ hasCoverage }: { hasCoverage: boolean }): Colle
       keep(permits, { ...feature, premises: readGeometry(feature.properties.locatie) }),
     municipalities(feature) {
       const name = textOf(feature.properties, 'naam');
-      if (!name) throw new FeatureFault('it has no naam');
+      if (!name || name.length > MAX_TEXT_LENGTH) throw new FeatureFault('it has no usable naam');
       municipalities.push({ name, geometry: areaOf(feature) });
     },
     coverage: (feature) => coverage?.push({ name: '', geometry: areaOf(feature) }),
@@ -58,9 +59,13 @@ export function collectSources({ hasCoverage }: { hasCoverage: boolean }): Colle
       const tags = readBuildingTags(feature.properties);
       if (tags) scene.addBuilding(areaOf(feature), tags);
     },
-    streets: (feature) =>
-      scene.addStreet(geometryOf(feature), tagOf(feature.properties, 'highway')),
-    water: (feature) => scene.addWater(geometryOf(feature)),
+    streets(feature) {
+      if (!isInTunnel(feature))
+        scene.addStreet(geometryOf(feature), tagOf(feature.properties, 'highway'));
+    },
+    water(feature) {
+      if (!isInTunnel(feature)) scene.addWater(geometryOf(feature));
+    },
   };
 
   return {
@@ -68,6 +73,9 @@ export function collectSources({ hasCoverage }: { hasCoverage: boolean }): Colle
     finish: () => ({ venues, permits, municipalities, coverage, scene: scene.finish() }),
   };
 }
+
+const isInTunnel = ({ properties }: SourceFeature): boolean =>
+  (tagOf(properties, 'tunnel') ?? 'no') !== 'no';
 
 function geometryOf({ geometry }: SourceFeature): Geometry {
   if (!geometry) throw new FeatureFault('it has no geometry');

@@ -1,4 +1,4 @@
-import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
+import { JSONParser, TokenizerError, TokenParserError, TokenType } from '@streamparser/json';
 import { FileFault } from './faults';
 import { MAX_NESTING } from './limits';
 import { checkFeatureSize, type Parser } from './Parser';
@@ -7,9 +7,15 @@ import { checkFeatureSize, type Parser } from './Parser';
 export function documentParser(onFeature: (value: unknown) => void): Parser {
   const parser = new JSONParser({ separator: '' });
   let featureChars = 0;
+  let depth = 0;
+
+  parser.onToken = ({ token }) => {
+    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth--;
+    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth++;
+    if (depth > MAX_NESTING) throw new FileFault(`nested more than ${MAX_NESTING} deep`);
+  };
 
   parser.onValue = ({ value, key, parent, stack }) => {
-    if (stack.length > MAX_NESTING) throw new FileFault(`nested over ${MAX_NESTING} deep`);
     if (stack.length === 2 && stack[1]?.key === 'features' && Array.isArray(parent)) {
       parent.pop();
     } else if (key !== undefined || isCollection(value)) {
@@ -19,33 +25,27 @@ export function documentParser(onFeature: (value: unknown) => void): Parser {
     onFeature(value);
   };
 
-  function wording(problem: (message: string) => string, parse: () => void): void {
+  function write(text: string): void {
+    checkFeatureSize((featureChars += text.length));
     try {
-      parse();
+      parser.write(text);
     } catch (error) {
       if (!(error instanceof TokenizerError || error instanceof TokenParserError)) throw error;
-      throw new FileFault(`not valid JSON (${problem(error.message)})`);
+      // The rest of the parser's message is about its own state.
+      const cause = error.message.replace(/ (at chunk|at position|in state).*/s, '');
+      throw new FileFault(`not valid JSON (${cause})`);
     }
   }
 
-  function write(text: string): void {
-    checkFeatureSize((featureChars += text.length));
-    // The rest of the parser's message is about its own state.
-    wording(
-      (message) => message.replace(/ (at chunk|at position|in state).*/s, ''),
-      () => parser.write(text),
-    );
+  function end(): void {
+    try {
+      parser.end();
+    } catch {
+      throw new FileFault('not valid JSON (the file ends too early)');
+    }
   }
 
-  return {
-    write,
-    endLine: () => write('\n'),
-    end: () =>
-      wording(
-        () => 'the file ends too early',
-        () => parser.end(),
-      ),
-  };
+  return { write, endLine: () => write('\n'), end };
 }
 
 const isCollection = (value: unknown): boolean =>

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { fileError } from '../fileError';
@@ -55,6 +56,9 @@ export async function listSourceFiles(folder: string): Promise<SourceListing> {
     throw new UserError(`${huge.path} is larger than ${MAX_FILE_BYTES / 1e9} GB. Split it.`);
   for (const layers of [['buildings'], ['venues', 'permits']]) {
     if (files.some((file) => layers.includes(file.layer))) continue;
+    if (existsSync(path.join(folder, '.download'))) {
+      throw new UserError(`${folder} is an unfinished download. Run download again to finish it.`);
+    }
     const where = layers.map((layer) => path.join(folder, layer)).join(' or ');
     throw new UserError(`No .geojson, .geojsonl or .geojsonseq file (or .gz of one) in ${where}.`);
   }

@@ -22,10 +22,12 @@ export async function readFeatures(file: string, listener: FeatureListener): Pro
   let line = 1;
   let count = 0;
   let faultCount = 0;
+  let isGeoJson = false;
   let firstFault: string | undefined;
 
   const parser = (isDocument ? documentParser : lineParser)((value) => {
     count++;
+    isGeoJson ||= (value as { type?: unknown } | null)?.type === 'Feature';
     try {
       listener.onFeature(readFeature(value));
     } catch (error) {
@@ -52,6 +54,7 @@ export async function readFeatures(file: string, listener: FeatureListener): Pro
     if (!(error instanceof FileFault)) throw error;
     throw new UserError(`${file}, line ${line}: ${error.message}.`);
   }
+  if (count && !isGeoJson) throw new UserError(`${file} is not GeoJSON: it holds no Feature.`);
   if (faultCount >= MIN_FAULTS_TO_REFUSE && faultCount > count / 2) {
     throw new UserError(
       `${faultCount} of a file's ${count} features are faulty. First: ${firstFault}.`,
@@ -60,11 +63,8 @@ export async function readFeatures(file: string, listener: FeatureListener): Pro
 }
 
 function readFeature(value: unknown): SourceFeature {
-  const { type, id, properties, geometry, remark } = (value ?? {}) as Record<string, unknown>;
-  if (type !== 'Feature') {
-    if (typeof remark === 'string') throw new FileFault(`a failed reply: ${remark.slice(0, 200)}`);
-    throw new FeatureFault('not a GeoJSON Feature');
-  }
+  const { type, id, properties, geometry } = (value ?? {}) as Record<string, unknown>;
+  if (type !== 'Feature') throw new FeatureFault('not a GeoJSON Feature');
   if (typeof (properties ?? {}) !== 'object') throw new FeatureFault('properties is not an object');
   return {
     id,
