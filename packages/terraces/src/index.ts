@@ -10,6 +10,7 @@ export { formatDistance, type DistanceUnit, type Language } from './formatDistan
 export { closedSpans, closesAt, openState, type OpenState } from './hours';
 export * from './limits';
 export { APP_LINK, formatLink, parseLink, type Link } from './links';
+export * from './markers';
 export * from './model';
 export { coverageOf, releaseProblems } from './queries/coverage';
 export { DEFAULT_FILTERS, type FilterName, type Filters } from './queries/filters';

@@ -1,5 +1,6 @@
 import { formatClock, instantOf, isDateKey, wallClock } from '@sunny/sun';
 import { MAX_ID_LENGTH, MAX_LINK_LENGTH } from './limits';
+import { wellFormed } from './wellFormed';
 
 // The same query works on the web, under any path, and on phones. There is no field for a position.
 // URLSearchParams is missing from the widget's engine, so the query is read and written here.
@@ -15,7 +16,7 @@ export type Link =
 /** Also encodes the marks that chat apps take for the end of a link. */
 function encode(text: string): string {
   const inHex = (mark: string) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`;
-  return encodeURIComponent(text).replace(/[!'()*.]/g, inHex);
+  return encodeURIComponent(wellFormed(text)).replace(/[!'()*.]/g, inHex);
 }
 
 function queryOf(link: Link): string {
@@ -49,7 +50,7 @@ function readTime(text = ''): number | undefined {
 /** Never throws: a bad or over-long link is the map, and a bad time is left out. */
 export function parseLink(url: string): Link {
   if (url.length > MAX_LINK_LENGTH) return { page: 'map' };
-  const [, query = ''] = /^[^?#]*\?([^#]*)/.exec(url) ?? [];
+  const [, query = ''] = /^[^?#]*\?([^#]*)/.exec(wellFormed(url)) ?? [];
   const terraceId = readField(query, 'terrace');
   if (terraceId && terraceId.length <= MAX_ID_LENGTH) {
     const atMs = readTime(readField(query, 'at'));

@@ -7,7 +7,7 @@ import { readBinDeg, readCoordinate, readTraitsIndex, verifyRecord } from '../fo
 import { LINE_END } from '../format/text';
 import { unpackTraits, type Traits } from '../format/traits';
 import { withoutUndefined } from '../format/withoutUndefined';
-import { unpackWording } from '../format/wording';
+import { unpackId, unpackWording } from '../format/wording';
 import type { Terrace } from '../model';
 import type { Municipalities } from './Municipalities';
 
@@ -37,6 +37,11 @@ export class Cell {
     return readCoordinate(this.packed.records, index, LON_AT, this.packed.x);
   }
 
+  idOf(index: number): string {
+    verifyRecord(this.packed, index);
+    return unpackId(this.lines('details').at(index));
+  }
+
   traitsOf(index: number): Traits {
     const traits = (this.traits ??= this.packed.traits.split(LINE_END));
     const at = readTraitsIndex(this.packed.records, index);
@@ -51,8 +56,8 @@ export class Cell {
   }
 
   unpackTerrace(index: number): Terrace {
-    const { records, x, y } = this.packed;
-    verifyRecord(records, index, x, y);
+    verifyRecord(this.packed, index);
+    const { records } = this.packed;
     const { id, name, ...contact } = unpackWording({
       name: this.lines('names').at(index),
       address: this.lines('addresses').at(index),

@@ -3,7 +3,6 @@ import { damaged } from '../DatasetError';
 import { cellNumberOf } from '../format/grid';
 import { escapeText } from '../format/text';
 import type { Traits } from '../format/traits';
-import { unpackId } from '../format/wording';
 import type { Bbox, DatasetInfo, Terrace } from '../model';
 import { addRowsIn } from './addRowsIn';
 import { AreaSuns } from './AreaSuns';
@@ -55,9 +54,10 @@ export class Dataset {
     return { lat: cell.latOf(row - cell.firstRow), lon: cell.lonOf(row - cell.firstRow) };
   }
 
+  /** Also checks the row's record, since whatever shows a terrace needs its id. */
   idOf(row: number): string {
     const cell = this.cellOf(row);
-    return unpackId(cell.lines('details').at(row - cell.firstRow));
+    return cell.idOf(row - cell.firstRow);
   }
 
   traitsOf(row: number): Traits {

@@ -3,6 +3,7 @@ import { damaged } from '../DatasetError';
 import type { Terrace } from '../model';
 import { BASE, readDigits, toDigits } from './digits';
 import { cellNumberOf, STEPS_PER_CELL, STEPS_PER_DEG, toSteps } from './grid';
+import type { PackedCell } from './PackedDataset';
 
 // A terrace's record: where each field starts, in digits.
 
@@ -53,7 +54,7 @@ export function packRecord({ lat, lon, horizon }: Terrace, traitsIndex: number):
   return fields + checkDigit(fields, 0, cellNumberOf(lon), cellNumberOf(lat));
 }
 
-export function verifyRecord(records: string, index: number, x: number, y: number): void {
+export function verifyRecord({ records, x, y }: PackedCell, index: number): void {
   const start = index * RECORD_LENGTH;
   if (records[start + CHECK_AT] !== checkDigit(records, start, x, y)) {
     throw damaged('a terrace fails its check digit');

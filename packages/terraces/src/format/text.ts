@@ -1,15 +1,13 @@
 import { damaged } from '../DatasetError';
+import { wellFormed } from '../wellFormed';
 
 // Neither separator is a digit, and JSON escapes neither.
 export const LINE_END = '~';
 export const FIELD_END = '!';
 
-const LONE_SURROGATE = /[\ud800-\udfff]/gu;
-
-/** Percent-encodes all but printable ASCII, and the separators. Half an emoji becomes U+FFFD. */
+/** Percent-encodes all but printable ASCII, and the separators. */
 export function escapeText(text: string): string {
-  return text
-    .replace(LONE_SURROGATE, '\ufffd')
+  return wellFormed(text)
     .replace(/[^ -}]+|%/g, encodeURIComponent)
     .replace(/~/g, '%7E')
     .replace(/!/g, '%21');

@@ -1,0 +1,122 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { oddTerraces, town } from '../../test/arbitraries';
+import { DatasetError, MAX_TERRACES, openDataset, packDataset } from '..';
+import { flatHorizon, makeDataset, makePacked, makeTerrace } from '../testing';
+
+const byId = (terraces) => [...terraces].sort((a, b) => (a.id < b.id ? -1 : 1));
+const throughFile = (packed) => openDataset(JSON.parse(JSON.stringify(packed)));
+
+test('any terraces come back as they went in, from a file of plain ASCII', () => {
+  fc.assert(
+    fc.property(oddTerraces, (terraces) => {
+      const packed = makePacked(terraces);
+      expect(JSON.stringify(packed)).toMatch(/^[ -~]*$/);
+      expect(byId(throughFile(packed).all())).toStrictEqual(byId(terraces));
+      const unread = throughFile(packed);
+      for (const terrace of terraces) expect(unread.byId(terrace.id)).toStrictEqual(terrace);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('the order of the terraces does not matter, and packing again changes nothing', () => {
+  fc.assert(
+    fc.property(town, (terraces) => {
+      const packed = makePacked(terraces);
+      const dataset = openDataset(packed);
+      expect(makePacked(terraces.toReversed())).toEqual(packed);
+      expect(packDataset({ ...dataset.info, terraces: dataset.all() })).toEqual(packed);
+    }),
+    { seed: 2, numRuns: 40 },
+  );
+});
+
+test('works out the count and the box, and keeps the description', () => {
+  const description = {
+    version: '2027–a',
+    builtAt: '2027-01-05',
+    sources: [{ name: 'OSM', credit: '© 100% “contributors”', url: 'https://osm.org/?a=%20' }],
+    demo: { blocks: [[[4, 52]]], canals: [] },
+  };
+  const terraces = [makeTerrace({ id: 'a', lat: 52, lon: 5 }), makeTerrace({ lat: 53, lon: 4 })];
+  expect(throughFile(packDataset({ ...description, terraces })).info).toStrictEqual({
+    ...description,
+    terraceCount: 2,
+    bbox: [4, 52, 5, 53],
+  });
+});
+
+test('rounds positions to six decimals, and horizons to half degrees from 0', () => {
+  const horizon = [-3, 10.24, 10.26, 89.9, ...flatHorizon(0).slice(4)];
+  const [terrace] = makeDataset([makeTerrace({ lat: 52.39999996, lon: 4.1234564, horizon })]).all();
+  expect(terrace).toMatchObject({ lat: 52.4, lon: 4.123456 });
+  expect(terrace.horizon.slice(0, 4)).toEqual([0, 10, 10.5, 90]);
+});
+
+test('half an emoji does not stop the packing', () => {
+  expect(makeDataset([makeTerrace({ name: 'Zon \ud83c' })]).all()[0].name).toBe('Zon \ufffd');
+});
+
+test('a terrace with an address and hours of its own takes at most 200 bytes', () => {
+  const terraces = Array.from({ length: 500 }, (_, at) =>
+    makeTerrace({
+      id: `n${1e9 + at}`,
+      name: `Café De Zon ${at % 9}`,
+      address: `Oudegracht ${at}`,
+      hours: [2, 3, 4, 5, 6].map((day) => [day * 1440 + 600, day * 1440 + 900 + (at % 250)]),
+    }),
+  );
+  expect(JSON.stringify(makePacked(terraces)).length / terraces.length).toBeLessThanOrEqual(200);
+});
+
+describe('refuses', () => {
+  test.each([
+    ['id', ''],
+    ['id', 'x'.repeat(101)],
+    ['name', 'x'.repeat(1001)],
+    ['category', 'pub'],
+    ['lat', NaN],
+    ['lat', '52.3'],
+    ['lon', 181],
+    ['municipality', undefined],
+    ['horizon', [1, 2, 3]],
+    ['horizon', flatHorizon(91)],
+    ['horizon', new Array(72)],
+    ['website', 'x'.repeat(2001)],
+    ['hours', [[600, 500]]],
+    ['hours', [[0, 10_081]]],
+    [
+      'permitHours',
+      [
+        [500, 600],
+        [0, 100],
+      ],
+    ],
+    ['confirmed', 'yes'],
+    ['position', 'guessed'],
+  ])('a bad %s, and names the terrace (%#)', (field, value) => {
+    const pack = () => makePacked([makeTerrace({ id: 'a' }), makeTerrace({ [field]: value })]);
+    expect(pack).toThrow(DatasetError);
+    expect(pack).toThrow(new RegExp(`^Terrace 2 \\(id ".*"\\): ${field} must be`));
+  });
+
+  test('an id that occurs twice', () => {
+    expect(() => makePacked([makeTerrace(), makeTerrace()])).toThrow(/Terrace 2 .* same id/);
+  });
+
+  test('a date that is none', () => {
+    expect(() => makePacked([], { builtAt: 'May 5' })).toThrow(/"builtAt"/);
+  });
+
+  test('too many terraces, before it looks at any', () => {
+    expect(() => makePacked(new Array(MAX_TERRACES + 1))).toThrow(/at most 500000 terraces/);
+  });
+
+  test('too many municipalities', () => {
+    const terraces = Array.from({ length: 8001 }, (_, at) =>
+      makeTerrace({ id: `${at}`, municipality: `${at}` }),
+    );
+    expect(() => makePacked(terraces)).toThrow(/at most 8000 municipalities/);
+  });
+});

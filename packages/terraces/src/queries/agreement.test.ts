@@ -1,0 +1,151 @@
+import { floorToSample, HORIZON_BINS, instantOf, SAMPLE_MS, shadeIntervals } from '@sunny/sun';
+import { stateUntil, sunIntervals, sunPosition, sunStateAt, wallClock } from '@sunny/sun';
+import fc from 'fast-check';
+import { afterEach, expect, test, vi } from 'vitest';
+import { box, filters, moment, place, placeOnEarth, town } from '../../test/arbitraries';
+import { boxHolds, DEFAULT_FILTERS, distanceBetween, findNearby, listInView } from '..';
+import { Moment, openState } from '..';
+import { makeDataset, makeTerrace } from '../testing';
+
+afterEach(() => vi.unstubAllEnvs());
+
+const zone = fc.constantFrom(
+  'Europe/Amsterdam',
+  'America/New_York',
+  'Asia/Tokyo',
+  'Asia/Kathmandu',
+);
+
+/** Every terrace that a list may show, worked out one by one, nearest first. */
+function bruteForce(terraces, from, atMs, filters) {
+  return terraces
+    .filter((terrace) => sunStateAt(terrace, atMs) === (filters.mode === 'sun' ? 'sunny' : 'shade'))
+    .filter(({ category }) => !filters.categories.length || filters.categories.includes(category))
+    .filter(({ confirmed }) => confirmed || !filters.confirmedOnly)
+    .filter((terrace) => openState(terrace, atMs) !== 'closed' || !filters.openOnly)
+    .map((terrace) => ({
+      terrace,
+      distanceM: distanceBetween(from, terrace),
+      untilMs: stateUntil(terrace, atMs),
+    }))
+    .filter(({ untilMs }) => untilMs - floorToSample(atMs) >= filters.minStayMinutes * 60_000)
+    .sort((a, b) => a.distanceM - b.distanceM || (a.terrace.id < b.terrace.id ? -1 : 1));
+}
+
+test('pin, Nearby, intervals and "until" agree for any terrace, moment and device zone', () => {
+  const seen = new Set();
+  fc.assert(
+    fc.property(town, moment, zone, (terraces, atMs, deviceZone) => {
+      vi.stubEnv('TZ', deviceZone);
+      for (const terrace of terraces.slice(0, 3)) {
+        const dataset = makeDataset([terrace]);
+        const [pin] = new Moment(dataset, atMs).statesOf([0]);
+        seen.add(pin);
+        expect(pin).toBe(sunStateAt(terrace, atMs));
+        for (const [mode, state, intervalsOf] of [
+          ['sun', 'sunny', sunIntervals],
+          ['shade', 'shade', shadeIntervals],
+        ]) {
+          const running = intervalsOf(terrace, wallClock(atMs).date).find(
+            ({ startMs, endMs }) => startMs <= atMs && atMs < endMs,
+          );
+          const anyHours = { ...DEFAULT_FILTERS, mode, openOnly: false };
+          const nearby = findNearby(dataset, { from: terrace, atMs, filters: anyHours });
+          expect(running !== undefined).toBe(pin === state);
+          expect(nearby.state === 'sunDown').toBe(pin === 'night');
+          expect(nearby.matches?.[0].untilMs).toBe(running?.endMs);
+          if (running) expect(stateUntil(terrace, atMs)).toBe(running.endMs);
+        }
+      }
+    }),
+    { seed: 1, numRuns: 120 },
+  );
+  expect([...seen].sort()).toEqual(['night', 'shade', 'sunny']);
+});
+
+test("a cell's sun changes no answer for skylines that graze the sun, anywhere on earth", () => {
+  const grazing = fc.record({
+    where: fc.oneof(place, placeOnEarth),
+    offsets: fc.array(fc.integer({ min: -3, max: 3 }), { minLength: 3, maxLength: 3 }),
+    steepness: fc.constantFrom(0.5, 0.5, 4, 30),
+  });
+  fc.assert(
+    fc.property(fc.array(grazing, { minLength: 40, maxLength: 40 }), moment, (cases, atMs) => {
+      const terraces = cases.map(({ where, offsets, steepness }, at) => {
+        const { elevationDeg } = sunPosition(floorToSample(atMs), where);
+        const horizon = Array.from({ length: HORIZON_BINS }, (_, bin) =>
+          Math.min(90, Math.max(0, elevationDeg + offsets[bin % 3] * steepness)),
+        );
+        return makeTerrace({ id: `${at}`, ...where, horizon });
+      });
+      const dataset = makeDataset(terraces);
+      expect(new Moment(dataset, atMs).statesOf([...terraces.keys()])).toEqual(
+        dataset.all().map((terrace) => sunStateAt(terrace, atMs)),
+      );
+    }),
+    { seed: 2, numRuns: 300 },
+  );
+});
+
+test('pins are right through a whole day, sunrise and sunset included, in any order of rows', () => {
+  const dataset = makeDataset(
+    fc
+      .sample(town, { seed: 3, numRuns: 4 })
+      .flat()
+      .map((terrace, at) => ({ ...terrace, id: `${at}` })),
+  );
+  const rows = [...dataset.all().keys()].sort((a, b) => (a % 3) - (b % 3));
+  for (let sample = 0; sample < 288; sample++) {
+    const atMs = instantOf('2027-03-28', 0) + sample * SAMPLE_MS;
+    expect(new Moment(dataset, atMs).statesOf(rows)).toEqual(
+      rows.map((row) => sunStateAt(dataset.terraceAt(row), atMs)),
+    );
+  }
+});
+
+test('Nearby equals brute force', () => {
+  const seen = new Set();
+  fc.assert(
+    fc.property(town, place, moment, filters, (terraces, from, atMs, filters) => {
+      const result = findNearby(makeDataset(terraces), { from, atMs, filters });
+      const within = (changes) =>
+        bruteForce(terraces, from, atMs, { ...filters, ...changes }).filter(
+          ({ distanceM }) => distanceM <= 3000,
+        );
+      seen.add(result.state);
+      expect(result.matches ?? []).toEqual(within({}).slice(0, 3));
+      if (result.state !== 'none') return;
+
+      const off = { minStayMinutes: 0, categories: [], openOnly: false, confirmedOnly: false };
+      const blamedOff = Object.fromEntries(result.emptiedBy.map((name) => [name, off[name]]));
+      expect(within(blamedOff).length > 0).toBe(within(off).length > 0);
+      expect(result.emptiedBy.length > 0).toBe(within(off).length > 0);
+    }),
+    { seed: 4, numRuns: 300 },
+  );
+  expect([...seen].sort()).toEqual(['noData', 'none', 'ok', 'sunDown']);
+});
+
+test("the list of a map's view equals brute force, in both orders", () => {
+  const viewpoint = fc.oneof(place, placeOnEarth);
+  fc.assert(
+    fc.property(town, box, viewpoint, moment, filters, (terraces, bounds, from, atMs, filters) => {
+      const inView = terraces.filter((terrace) => boxHolds(bounds, terrace));
+      const nearest = bruteForce(inView, from, atMs, filters);
+      const longest = nearest.toSorted((a, b) => b.untilMs - a.untilMs);
+      for (const [sort, all] of Object.entries({ distance: nearest, longest })) {
+        const result = listInView(makeDataset(terraces), {
+          bounds,
+          from,
+          atMs,
+          filters,
+          sort,
+          limit: 4,
+        });
+        expect(result.total).toBe(all.length);
+        expect(result.matches ?? []).toEqual(all.slice(0, 4));
+      }
+    }),
+    { seed: 5, numRuns: 200 },
+  );
+});
