@@ -1,7 +1,7 @@
 export type { Dataset } from './dataset/Dataset';
 export { openCells, openDataset } from './dataset/openDataset';
 export { DatasetError } from './DatasetError';
-export { AMSTERDAM, boxHolds, distanceBetween, walkingMinutes } from './distance';
+export { AMSTERDAM, boxAround, boxHolds, distanceBetween, walkingMinutes } from './distance';
 export { cellKeysNear } from './format/grid';
 export { packDataset, type DatasetContent } from './format/packDataset';
 export type { PackedDataset } from './format/PackedDataset';

@@ -1,7 +1,7 @@
 import { APP_LINK, formatDistance, formatLink } from '@sunny/terraces';
 import type { Language } from '@sunny/terraces';
 import type { WidgetSettings } from './sharedState';
-import type { Spot } from './sunnySpots';
+import type { Spot } from './spotOf';
 import type { EmptyState, WidgetEntry, WidgetRow } from './types';
 import { wording } from './wording';
 

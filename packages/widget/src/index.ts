@@ -1,5 +1,5 @@
 export { MAX_ENTRIES } from './buildTimeline';
-export { entryAt, MAX_ROWS } from './entryAt';
+export { MAX_ROWS, watchEntries } from './watchEntries';
 export { SHARED_STATE_KEY, WIDGET_NAME } from './names';
 export { formatSharedState, isAlreadyShared, parseSharedState } from './sharedState';
 export type { SharedState, WidgetSettings } from './sharedState';

@@ -1,15 +1,16 @@
 import type { LatLon } from '@sunny/sun';
-import type { Dataset } from '@sunny/terraces';
+import { DEFAULT_FILTERS, findNearby, type Dataset } from '@sunny/terraces';
 import type { WidgetSnapshot } from './sharedState';
-import { sunnySpots } from './sunnySpots';
+import { spotOf } from './spotOf';
 
 const NO_SPOT = { terraceId: null, name: '', distanceM: 0, sunUntil: null, doubt: null };
 
 export function takeSnapshot(dataset: Dataset, from: LatLon | null, nowMs: number): WidgetSnapshot {
-  const spot = from && sunnySpots(dataset, from, nowMs, 1).spots[0];
+  const nearby = findNearby(dataset, { from, atMs: nowMs, filters: DEFAULT_FILTERS, limit: 1 });
+  const match = nearby.state === 'ok' ? nearby.matches[0] : undefined;
   return {
-    state: spot ? 'ok' : from ? 'none' : 'noLocation',
-    ...(spot ?? NO_SPOT),
+    state: match ? 'ok' : from ? 'none' : 'noLocation',
+    ...(match ? spotOf(match) : NO_SPOT),
     computedAt: new Date(nowMs).toISOString(),
     isDemo: dataset.info.demo !== undefined,
   };

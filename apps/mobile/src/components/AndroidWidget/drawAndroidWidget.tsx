@@ -20,7 +20,7 @@ export async function drawAndroidWidget(shared: string, { width, height }: Widge
   const rowCount = Math.max(1, Math.min(MAX_ROWS, Math.floor((height - FRAME_DP) / ROW_DP)));
   const packed = await loadDataset().catch(() => null);
 
-  const request = { shared, nowMs, language, rowCount, maxEntries: 2 };
+  const request = { shared, nowMs, language, rowCount, isPresentOnly: true };
   const [entry] = timelineFromShared(request, () => openDataset(packed)).entries;
   const asOf = wording[language].asOf(formatTime(nowMs));
   return <AndroidWidget entry={entry} asOf={asOf} isWide={width >= WIDE_DP} />;

@@ -1,4 +1,4 @@
-import { entryAt, MAX_ROWS, wording } from '@sunny/widget';
+import { MAX_ROWS, watchEntries, wording } from '@sunny/widget';
 import { useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useNow } from '../../contexts/ClockContext';
@@ -15,7 +15,7 @@ export function WidgetPreview() {
   const nowMs = useNow();
   const settings = useWidgetSettings();
   const entry = useMemo(
-    () => entryAt(dataset, settings, nowMs, MAX_ROWS),
+    () => watchEntries(dataset, settings, MAX_ROWS)(nowMs),
     [dataset, settings, nowMs],
   );
   const { homeScreen, lockScreen } = wording[settings.language];
