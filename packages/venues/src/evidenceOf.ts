@@ -6,6 +6,8 @@ import type { Listing } from './model';
 const SAME_DOOR_M = 4;
 /** Within one source, a name that repeats further apart than this is a chain's. */
 const REPEAT_REACH_M = 30;
+/** A large venue's point and the middle of its outline, in an export that has no ids. */
+const OUTLINE_REACH_M = 50;
 
 /** How far apart a permit and its namesake in OSM may be. */
 export const MAX_REACH_M = 100;
@@ -48,9 +50,12 @@ function isRepeatedPermit(a: Listing, b: Listing, { likeness, distanceM }: Evide
 }
 
 function isRepeatedInOsm(a: Listing, b: Listing, { likeness, distanceM }: Evidence): boolean {
-  if (differInAddress(a, b) || (distanceM > REPEAT_REACH_M && !shareAddress(a, b))) return false;
+  if (differInAddress(a, b)) return false;
+  const isNear = distanceM <= REPEAT_REACH_M || shareAddress(a, b);
+  const isIdentical = likeness === Likeness.same && a.name.letters === b.name.letters;
   // Two objects of one export are two venues, unless one is mapped as both point and outline.
-  if (a.osmId && b.osmId) return likeness === Likeness.same && a.name.letters === b.name.letters;
+  if (a.osmId && b.osmId) return isIdentical && isNear;
+  if (!isNear) return isIdentical && distanceM <= OUTLINE_REACH_M;
   return likeness === Likeness.same || (likeness <= Likeness.extended && distanceM < SAME_DOOR_M);
 }
 

@@ -11,6 +11,6 @@ export const KIND_WORDS = setOf(
 /** Other words that come and go between spellings of a name. */
 export const FILLER_WORDS = setOf(
   `de het t the een la le el il en and n van aan op in bij by of grand amsterdam
-  bv vof nv cv horeca exploitatie holding beheer stichting specialiteiten
+  bv vof nv cv horeca exploitatie holding beheer stichting specialiteiten terras
   chinees indisch indonesisch italiaans japans grieks thais turks surinaams indiaas argentijns`,
 );

@@ -1,8 +1,7 @@
 export { AreaIndex } from './AreaIndex';
 export { faultOfVenue } from './faultOfVenue';
 export { findLookalikes, type Lookalike } from './findLookalikes';
-export { polygonsOf } from './geometry';
+export { centreOf, polygonsOf } from './geometry';
 export { mergeVenues } from './mergeVenues';
 export type { Area, Exclusion, LeftOut, SourceFeature, Tags, Venue } from './model';
 export { tagOf, textOf } from './tags';
-export { wordsOf } from './wordsOf';

@@ -72,6 +72,11 @@ it.each([
     { 'venues/all.geojsonl': [osm('Ver', 0, 900)] },
     /no terrace[^]*no building within 200 m[^]*"Ver"/,
   ],
+  [
+    'a heap of venues',
+    { 'venues/a.geojsonl': Array(1001).fill(osm('Zon', 0, 0)) },
+    /line 1001: more than 1000 features lie at 52.370, 4.900/,
+  ],
   ['wrong credits', { 'sources.json': '[{}]' }, /sources\.json is not a list of sources/],
 ])('fails on %s with one clear message, and keeps the last dataset', async (_, files, message) => {
   const out = previousDataset();

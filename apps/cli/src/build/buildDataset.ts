@@ -1,4 +1,7 @@
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
+import { writeDataset } from '../datasetFile';
+import { packContent } from '../packContent';
 import { listSourceFiles } from '../sources/listSourceFiles';
 import { readCredits } from '../sources/readCredits';
 import { readSources } from '../sources/readSources';
@@ -7,7 +10,6 @@ import type { BuildReport } from './BuildReport';
 import { buildTerraces, type BuildOptions } from './buildTerraces';
 import { checkOutput } from './checkOutput';
 import { formatDropped, formatSkipped } from './formatReport';
-import { saveDataset } from './saveDataset';
 
 interface DatasetOptions extends BuildOptions {
   readonly sources: string;
@@ -36,7 +38,8 @@ export async function buildDataset(options: DatasetOptions): Promise<BuildReport
   }
 
   progress.step('Writing the dataset');
-  const sizeBytes = await saveDataset(out, { terraces: outcome.terraces, sources: credits });
+  await writeDataset(out, packContent({ terraces: outcome.terraces, sources: credits }));
+  const sizeBytes = (await stat(out)).size;
   progress.done();
   const read = {
     venues: sources.venues.length,

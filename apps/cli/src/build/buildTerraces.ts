@@ -1,10 +1,10 @@
 import { Scene } from '@sunny/skyline';
 import type { Terrace } from '@sunny/terraces';
 import { AreaIndex, findLookalikes, mergeVenues, type LeftOut, type Venue } from '@sunny/venues';
+import { findMunicipality } from '../download/layers/findMunicipality';
 import type { Progress } from '../Progress';
 import type { Sources } from '../sources/collectSources';
 import type { DropReason, Outcome } from './BuildReport';
-import { selectMunicipality } from './selectMunicipality';
 import { surveyAll } from './surveyAll';
 
 export interface BuildOptions {
@@ -77,7 +77,11 @@ function inMunicipality(
 ): ReturnType<typeof mergeVenues> {
   if (wanted === undefined) return all;
   const known = new Set([...all.venues, ...all.leftOut].map((venue) => venue.municipality));
-  const name = selectMunicipality(wanted, [...known]);
+  const { name } = findMunicipality(
+    [...known].map((name) => ({ name })),
+    wanted,
+    'The sources folder',
+  );
   return {
     venues: all.venues.filter((venue) => venue.municipality === name),
     leftOut: all.leftOut.filter((venue) => venue.municipality === name),

@@ -1,19 +1,12 @@
 import { SceneBuilder, type SceneData } from '@sunny/skyline';
 import { MAX_TEXT_LENGTH } from '@sunny/terraces';
-import {
-  faultOfVenue,
-  polygonsOf,
-  tagOf,
-  textOf,
-  type Area,
-  type SourceFeature,
-} from '@sunny/venues';
+import { polygonsOf, tagOf, textOf, type Area, type SourceFeature } from '@sunny/venues';
 import type { Geometry, MultiPolygon } from 'geojson';
-import { FeatureFault, FileFault } from './faults';
-import { MAX_VENUE_FEATURES } from './limits';
+import { FeatureFault } from './faults';
 import type { Layer } from './listSourceFiles';
 import { readBuildingTags } from './readBuildingTags';
 import { readGeometry } from './readGeometry';
+import { VenueLayer } from './VenueLayer';
 
 export interface Sources {
   readonly venues: SourceFeature[];
@@ -32,23 +25,15 @@ interface Collector {
 /** Buildings, streets and water go straight into the compact scene; only the rest stay objects. */
 export function collectSources({ hasCoverage }: { hasCoverage: boolean }): Collector {
   const scene = new SceneBuilder();
-  const venues: SourceFeature[] = [];
-  const permits: SourceFeature[] = [];
+  const venues = new VenueLayer();
+  const permits = new VenueLayer();
   const municipalities: Area[] = [];
   const coverage: Area[] | undefined = hasCoverage ? [] : undefined;
 
-  function keep(list: SourceFeature[], feature: SourceFeature): void {
-    const fault = faultOfVenue(feature);
-    if (fault) throw new FeatureFault(fault);
-    if (list.push(feature) > MAX_VENUE_FEATURES) {
-      throw new FileFault(`the layer has more than ${MAX_VENUE_FEATURES} features`);
-    }
-  }
-
   const take: Record<Layer, (feature: SourceFeature) => void> = {
-    venues: (feature) => keep(venues, { ...feature, geometry: geometryOf(feature) }),
+    venues: (feature) => venues.add({ ...feature, geometry: geometryOf(feature) }),
     permits: (feature) =>
-      keep(permits, { ...feature, premises: readGeometry(feature.properties.locatie) }),
+      permits.add({ ...feature, premises: readGeometry(feature.properties.locatie) }),
     municipalities(feature) {
       const name = textOf(feature.properties, 'naam');
       if (!name || name.length > MAX_TEXT_LENGTH) throw new FeatureFault('it has no usable naam');
@@ -70,7 +55,13 @@ export function collectSources({ hasCoverage }: { hasCoverage: boolean }): Colle
 
   return {
     take,
-    finish: () => ({ venues, permits, municipalities, coverage, scene: scene.finish() }),
+    finish: () => ({
+      venues: venues.features,
+      permits: permits.features,
+      municipalities,
+      coverage,
+      scene: scene.finish(),
+    }),
   };
 }
 

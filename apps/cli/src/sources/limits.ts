@@ -9,3 +9,6 @@ export const MAX_NESTING = 64;
 
 /** Venues and permits are held in memory, unlike buildings. The country has about 40,000. */
 export const MAX_VENUE_FEATURES = 300_000;
+
+/** In about 100 by 100 m, where merging compares each with all. The busiest real spot has under 100. */
+export const MAX_VENUES_IN_ONE_SPOT = 1000;

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { WORK_FOLDER } from '../download/folder/workFolder';
 import { fileError } from '../fileError';
 import { UserError } from '../UserError';
 import { MAX_FILE_BYTES } from './limits';
@@ -56,7 +57,7 @@ export async function listSourceFiles(folder: string): Promise<SourceListing> {
     throw new UserError(`${huge.path} is larger than ${MAX_FILE_BYTES / 1e9} GB. Split it.`);
   for (const layers of [['buildings'], ['venues', 'permits']]) {
     if (files.some((file) => layers.includes(file.layer))) continue;
-    if (existsSync(path.join(folder, '.download'))) {
+    if (existsSync(path.join(folder, WORK_FOLDER))) {
       throw new UserError(`${folder} is an unfinished download. Run download again to finish it.`);
     }
     const where = layers.map((layer) => path.join(folder, layer)).join(' or ');
