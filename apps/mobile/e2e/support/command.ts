@@ -5,7 +5,8 @@ import { createInterface } from 'node:readline';
 
 export type Settings = Record<string, string>;
 
-const ROOT = path.resolve(__dirname, '../../../..');
+// The benchmark imports this through tsx, which on Node 20 gives a wrong __dirname.
+const ROOT = path.resolve(__filename, '../../../../..');
 
 /** The global setup's bundle, app and dataset; of the developer's own settings, nothing else. */
 function environment(settings: Settings) {

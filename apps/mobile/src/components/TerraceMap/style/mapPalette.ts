@@ -21,22 +21,23 @@ const light = {
 
 export type MapPalette = typeof light;
 
+/** Darker than the theme's cards, so that the controls on the map stand out too. */
 const dark: MapPalette = {
-  ground: '#171B27',
-  builtUp: '#1B202E',
-  building: '#232939',
-  green: '#192622',
-  water: '#16304A',
-  road: '#2A3143',
-  mainRoad: '#343C52',
-  rail: '#2E3548',
-  border: '#4A5268',
-  streetName: '#959DB1',
+  ground: '#0B0E15',
+  builtUp: '#0F121B',
+  building: '#151924',
+  green: '#0F1A17',
+  water: '#11283F',
+  road: '#1B202D',
+  mainRoad: '#252B3C',
+  rail: '#202636',
+  border: '#3B4256',
+  streetName: '#8C94A8',
   waterName: '#7FA6C6',
   placeName: '#C3C8D6',
   sunnyRim: darkColors.page,
   shadeRim: darkColors.page,
-  nightRim: darkColors.quietText,
+  nightRim: '#6B7489',
 };
 
 /** The colours that only the map has. They are quiet, so that the pins stand out. */

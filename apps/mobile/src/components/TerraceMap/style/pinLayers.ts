@@ -49,7 +49,7 @@ export function pinLayers(colors: Colors, palette: MapPalette): CircleLayerSpeci
     const opacity: ExpressionSpecification = [
       'case',
       ['==', look('isEmphasised'), isEmphasised],
-      ['match', look('state'), 'night', 0.6, 1],
+      1,
       0,
     ];
     const shadeEdge = isEmphasised ? colors.text : palette.shadeRim;
@@ -81,7 +81,7 @@ export function pinLayers(colors: Colors, palette: MapPalette): CircleLayerSpeci
   });
 
   return [
-    pins('plain-pins', false, 4),
+    pins('plain-pins', false, 4.4),
     pins('emphasised-pins', true, 7),
     highlight('user-glow', 'user', {
       'circle-radius': 20,
