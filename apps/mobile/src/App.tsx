@@ -11,6 +11,7 @@ import { LayoutProvider } from './contexts/LayoutContext';
 import { LocationProvider } from './contexts/LocationContext';
 import { ThemeProvider, useTheme } from './contexts/ThemeContext';
 import { ToastProvider } from './contexts/ToastContext';
+import { useNowOnLink } from './hooks/useNowOnLink';
 import { useStartAtPosition } from './hooks/useStartAtPosition';
 import { useWidgetSync } from './hooks/useWidgetSync';
 import { AppNotices } from './navigation/AppNotices';
@@ -64,5 +65,6 @@ function Window({ children }: { children: ReactNode }) {
 function Background() {
   useWidgetSync();
   useStartAtPosition();
+  useNowOnLink();
   return null;
 }

@@ -7,8 +7,11 @@ const Gap = () => <View style={styles.gap} />;
 // The rows are replaced as the time changes, so there is no row to hold in place.
 const UNANCHORED = { disabled: true };
 
-/** A page's scrolling list of cards. */
-export function CardList<Item>(props: FlashListProps<Item>) {
+/**
+ * A page's scrolling list of cards. Rows are keyed by position: FlashList moves a keyed row only
+ * on screen, which leaves the keyboard and screen readers with the old order.
+ */
+export function CardList<Item>(props: Omit<FlashListProps<Item>, 'keyExtractor'>) {
   return (
     <FlashList
       {...props}

@@ -39,7 +39,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             style={styles.tab}
           >
             <Icon name={ICONS[name as keyof TabRoutes]} tone={tone} />
-            <Text variant="caption" tone={tone} style={isOpen && styles.open}>
+            <Text
+              variant="caption"
+              tone={tone}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={isOpen && styles.open}
+            >
               {descriptors[key]?.options.title}
             </Text>
           </Touchable>
@@ -50,7 +56,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flexGrow: 1, minWidth: 96, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  tab: { flex: 1, minWidth: 'auto', alignItems: 'center', gap: 2, paddingVertical: space.sm },
   open: { fontWeight: '700' },
 });

@@ -1,21 +1,22 @@
 import { useStrings } from '../../contexts/LanguageContext';
 import { useLocation } from '../../contexts/LocationContext';
 import { useShowToast } from '../../contexts/ToastContext';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppStore } from '../../store/hooks';
 import { mapSentTo } from '../../store/viewSlice';
 import { ZOOM } from '../../theme/zoom';
 import { IconButton } from '../IconButton';
 
 export function LocateButton() {
   const strings = useStrings();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const showToast = useShowToast();
   const { status, locate } = useLocation();
 
   async function goToPosition() {
     const center = await locate();
-    if (center) dispatch(mapSentTo({ center, zoom: ZOOM.street }));
-    else showToast({ text: strings.location[status === 'denied' ? 'denied' : 'failed'] });
+    const { wasLocationRefused } = store.getState().settings;
+    if (center) store.dispatch(mapSentTo({ center, zoom: ZOOM.street }));
+    else showToast({ text: strings.location[wasLocationRefused ? 'denied' : 'failed'] });
   }
 
   return (

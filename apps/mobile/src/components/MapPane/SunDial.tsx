@@ -9,7 +9,7 @@ import { radius, shadow } from '../../theme/tokens';
 import { Icon } from '../Icon';
 
 const SIZE = 48;
-const SUN_SIZE = 14;
+const SUN_SIZE = 20;
 
 /** Where the sun stands, with north up as on the map: the sun on the rim and a shadow opposite. */
 export function SunDial() {
@@ -30,9 +30,9 @@ export function SunDial() {
           <View style={[styles.ring, { borderColor: colors.line }]} />
           <View style={[styles.shadow, { backgroundColor: colors.shade }]} />
           <View style={[styles.post, { backgroundColor: colors.text }]} />
-          <View
-            style={[styles.sun, { backgroundColor: colors.sun, borderColor: colors.sunEdge }]}
-          />
+          <View style={[styles.sun, { backgroundColor: colors.card }]}>
+            <Icon name="sun" size={SUN_SIZE} tone="sunEdge" fill="sun" />
+          </View>
         </View>
       ) : (
         <Icon name="moon" size={20} tone="onNight" />
@@ -52,8 +52,8 @@ const centred = {
 const styles = StyleSheet.create({
   dial: { ...centred, marginLeft: 'auto', borderRadius: radius.pill, boxShadow: shadow.floating },
   hand: centred,
-  ring: { ...round, width: 32, height: 32, borderWidth: 1.5 },
+  ring: { ...round, width: 30, height: 30, borderWidth: 1.5 },
   shadow: { ...round, top: SIZE / 2 - 2, width: 5, height: 15 },
   post: { ...round, width: 7, height: 7 },
-  sun: { ...round, top: 2, width: SUN_SIZE, height: SUN_SIZE, borderWidth: 1 },
+  sun: { ...round, top: 1 },
 });

@@ -15,7 +15,6 @@ export function MatchList({ result, atMs, mode, header, empty }: Props) {
   return (
     <CardList
       data={result.state === 'ok' ? result.matches : []}
-      keyExtractor={(match) => match.terrace.id}
       renderItem={({ item }) => <MatchCard match={item} atMs={atMs} mode={mode} />}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

@@ -1,4 +1,4 @@
-import { instantOf, sunPosition, type DateKey, type LatLon } from '@sunny/sun';
+import { instantOf, isSunUp, sunStateAt, type DateKey, type LatLon, type Site } from '@sunny/sun';
 import { hourAt, skyOf, type Forecast } from '@sunny/weather';
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,8 @@ const STEPS = (SLIDER.lastMinute - SLIDER.firstMinute) / SLIDER.stepMinutes;
 
 interface Props {
   date: DateKey;
-  place: LatLon;
+  /** A terrace has a skyline, so its track also shows its shade. */
+  place: LatLon | Site;
   forecast: Forecast | null;
 }
 
@@ -25,11 +26,12 @@ export const SliderTrack = memo(function SliderTrack({ date, place, forecast }: 
     clear: colors.sun,
     partly: colors.sunVeiled,
     cloudy: colors.shade,
-    unknown: colors.daylight,
+    unknown: 'horizon' in place ? colors.sun : colors.daylight,
   };
   const stops = Array.from({ length: STEPS + 1 }, (_, step) => {
     const atMs = instantOf(date, SLIDER.firstMinute + step * SLIDER.stepMinutes);
-    if (sunPosition(atMs, place).elevationDeg <= 0) return colors.night;
+    if (!isSunUp(place, atMs)) return colors.night;
+    if ('horizon' in place && sunStateAt(place, atMs) === 'shade') return colors.dayShade;
     return skyColors[skyOf(hourAt(forecast, atMs)?.cloudCoverPct ?? null)];
   });
   return (

@@ -22,5 +22,5 @@ export function TimeBar() {
 
 const styles = StyleSheet.create({
   card: { flexShrink: 1, minHeight: 110, padding: 0, boxShadow: shadow.floating },
-  content: { paddingHorizontal: space.lg, paddingTop: space.md },
+  content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
 });

@@ -24,7 +24,6 @@ export function FavouritesPage() {
     <Page isTab>
       <CardList
         data={rows}
-        keyExtractor={(row) => row.favourite.terraceId}
         // The key keeps a recycled row from starting half swiped.
         renderItem={({ item }) => <FavouriteRow key={item.favourite.terraceId} {...item} />}
         ListHeaderComponent={

@@ -36,7 +36,8 @@ export function StateCard({ terrace, forecast }: { terrace: Terrace; forecast: F
   else if (untilMs !== null)
     headline = wantsShade ? sun.inShadeUntil(formatTime(untilMs)) : sun.inShade;
 
-  const hours = describeHours(terrace, atMs, coming?.endMs, strings);
+  const sunEndMs = state === 'night' ? undefined : coming?.endMs;
+  const hours = describeHours(terrace, atMs, sunEndMs, strings);
   return (
     <Card ground={ground} testID="terrace-state" style={styles.card}>
       <IconLine icon={icon} iconSize={22} variant="heading" tone={tone}>

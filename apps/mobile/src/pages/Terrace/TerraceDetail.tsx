@@ -45,8 +45,8 @@ export function TerraceDetail({ terrace }: { terrace: Terrace }) {
           subtitle={joinFacts(strings.categories[terrace.category], place)}
         />
         <StateCard terrace={terrace} forecast={weather.forecast} />
-        <TimeCard terrace={terrace} weather={weather} />
         <DayCard terrace={terrace} forecast={weather.forecast} />
+        <TimeCard terrace={terrace} weather={weather} />
         <ViewCard terrace={terrace} />
         <Footnote terrace={terrace} />
         <FollowTheSun terrace={terrace} />

@@ -24,6 +24,6 @@ export function TimeCard({ terrace, weather }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: 0 },
+  card: { gap: 0, paddingVertical: space.xs },
   withControl: { paddingTop: space.md },
 });
