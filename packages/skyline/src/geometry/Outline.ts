@@ -42,6 +42,16 @@ export class Outline {
     return this.crossingsAt(y).filter((crossing) => crossing > x).length % 2 === 1;
   }
 
+  /** Square metres inside the edges, if holes wind against the outer ring as GeoJSON has them. */
+  area(): number {
+    const { edges } = this;
+    let twice = 0;
+    for (let i = 0; i < this.length; i += 4) {
+      twice += edges[i]! * edges[i + 3]! - edges[i + 1]! * edges[i + 2]!;
+    }
+    return Math.abs(twice) / 2;
+  }
+
   /** Metres from a point to the nearest edge. */
   distanceTo(x: number, y: number): number {
     const { edges } = this;

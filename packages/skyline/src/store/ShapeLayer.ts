@@ -1,3 +1,4 @@
+import type { LatLon } from '@sunny/sun';
 import type { LocalFrame } from '../geometry/LocalFrame';
 import { Outline } from '../geometry/Outline';
 import { END, PAGE_BITS, UNITS_PER_DEGREE, unitsPerStep, type ShapeData } from './shapeFormat';
@@ -35,6 +36,15 @@ export class ShapeLayer {
       }
     }
     return found;
+  }
+
+  /** The middle of a shape's box. */
+  centreOf(shape: number): LatLon {
+    const { boxes } = this.data;
+    return {
+      lat: (boxes[4 * shape + 1]! + boxes[4 * shape + 3]!) / (2 * UNITS_PER_DEGREE),
+      lon: (boxes[4 * shape]! + boxes[4 * shape + 2]!) / (2 * UNITS_PER_DEGREE),
+    };
   }
 
   /** A shape's edges in the frame. The result is overwritten by this layer's next call. */
