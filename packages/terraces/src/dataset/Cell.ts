@@ -1,11 +1,10 @@
 import { HORIZON_BINS } from '@sunny/sun';
-import { damaged } from '../DatasetError';
 import { Lines } from '../format/Lines';
 import type { PackedCell } from '../format/PackedDataset';
 import { LAT_AT, LON_AT, RECORD_LENGTH } from '../format/record';
 import { readBinDeg, readCoordinate, readTraitsIndex, verifyRecord } from '../format/record';
 import { LINE_END } from '../format/text';
-import { unpackTraits, type Traits } from '../format/traits';
+import { readMunicipalityNumber, unpackTraits, type Traits } from '../format/traits';
 import { withoutUndefined } from '../format/withoutUndefined';
 import { unpackId, unpackWording } from '../format/wording';
 import type { Terrace } from '../model';
@@ -17,8 +16,8 @@ type Column = 'names' | 'addresses' | 'details';
 export class Cell {
   readonly count: number;
   private columns: Partial<Record<Column, Lines>> | undefined;
-  /** A line of text until it is first needed. */
-  private traits: (Traits | string)[] | undefined;
+  private traitLines: string[] | undefined;
+  private traits: (Traits | undefined)[] | undefined;
 
   constructor(
     readonly packed: PackedCell,
@@ -43,12 +42,13 @@ export class Cell {
   }
 
   traitsOf(index: number): Traits {
-    const traits = (this.traits ??= this.packed.traits.split(LINE_END));
     const at = readTraitsIndex(this.packed.records, index);
-    const known = traits[at];
-    if (known === undefined) throw damaged('a terrace has no kind');
-    if (typeof known !== 'string') return known;
-    return (traits[at] = unpackTraits(known, (number) => this.municipalities.at(number).name));
+    return ((this.traits ??= [])[at] ??= unpackTraits(this.traitLineAt(at), this.municipalities));
+  }
+
+  /** Far cheaper than `traitsOf`, which also unpacks the hours. */
+  municipalityNumberOf(index: number): number {
+    return readMunicipalityNumber(this.traitLineAt(readTraitsIndex(this.packed.records, index)));
   }
 
   lines(column: Column): Lines {
@@ -69,5 +69,9 @@ export class Cell {
     const [lat, lon] = [this.latOf(index), this.lonOf(index)];
     const known = withoutUndefined({ ...contact, ...traits });
     return { id, name, category, lat, lon, municipality, horizon, ...known };
+  }
+
+  private traitLineAt(at: number): string {
+    return (this.traitLines ??= this.packed.traits.split(LINE_END))[at] ?? '';
   }
 }

@@ -9,12 +9,13 @@ export interface Municipality {
   readonly terraceCount: number;
 }
 
+const isNumber = (value: unknown): value is number => Number.isFinite(value);
+
 function unpackMunicipality(packed: unknown): Municipality {
-  const [name, ...numbers] = Array.isArray(packed) ? (packed as unknown[]) : [];
-  if (typeof name !== 'string' || numbers.length !== 3 || !numbers.every(Number.isFinite)) {
+  const [name, terraceCount, lat, lon] = Array.isArray(packed) ? (packed as unknown[]) : [];
+  if (typeof name !== 'string' || !isNumber(terraceCount) || !isNumber(lat) || !isNumber(lon)) {
     throw damaged('a municipality is unreadable');
   }
-  const [terraceCount, lat, lon] = numbers as [number, number, number];
   return { name: unescapeText(name), centre: { lat, lon }, terraceCount };
 }
 

@@ -6,17 +6,24 @@ import { damaged } from '../DatasetError';
 export const BASE = 91;
 export const ZERO_CODE = 35;
 
+// A space stands in for the backslash, whose escapes would double the time of JSON.parse.
+const BACKSLASH_CODE = 92;
+const SPACE_CODE = 32;
+
 export function toDigits(value: number, width: number): string {
-  const last = String.fromCharCode(ZERO_CODE + (value % BASE));
+  const code = ZERO_CODE + (value % BASE);
+  const last = String.fromCharCode(code === BACKSLASH_CODE ? SPACE_CODE : code);
   return width === 1 ? last : toDigits(Math.floor(value / BASE), width - 1) + last;
 }
 
-export function readDigits(text: string, start: number, width: number): number {
+/** With a `radix` of 1 it adds the digits up. */
+export function readDigits(text: string, start: number, width: number, radix = BASE): number {
   let value = 0;
-  for (let at = start; at < start + width; at++) {
-    const digit = text.charCodeAt(at) - ZERO_CODE;
+  for (let at = start, end = start + width; at < end; at++) {
+    const code = text.charCodeAt(at);
+    const digit = (code === SPACE_CODE ? BACKSLASH_CODE : code) - ZERO_CODE;
     if (!(digit >= 0 && digit < BASE)) throw damaged('a number is unreadable');
-    value = value * BASE + digit;
+    value = value * radix + digit;
   }
   return value;
 }

@@ -18,13 +18,13 @@ export const DEGREES_AT = TRAITS_AT + NUMBER_WIDTH;
 const HALVES_AT = DEGREES_AT + HORIZON_BINS;
 const HALVES_PER_DIGIT = 6;
 const CHECK_AT = HALVES_AT + HORIZON_BINS / HALVES_PER_DIGIT;
+const CHECK_SEED = 70;
 export const RECORD_LENGTH = CHECK_AT + 1;
 
 /** Changes with any one digit of the record, and with a move to a cell nearby. */
-function checkDigit(records: string, start: number, x: number, y: number): string {
-  let sum = Math.abs(x) + 10 * Math.abs(y);
-  for (let at = start; at < start + CHECK_AT; at++) sum += records.charCodeAt(at);
-  return toDigits(sum % BASE, 1);
+function checkDigit(records: string, start: number, x: number, y: number): number {
+  const sum = readDigits(records, start, CHECK_AT, 1);
+  return (CHECK_SEED + Math.abs(x) + 10 * Math.abs(y) + sum) % BASE;
 }
 
 const coordinateDigits = (degrees: number) =>
@@ -51,12 +51,12 @@ export function packRecord({ lat, lon, horizon }: Terrace, traitsIndex: number):
     coordinateDigits(lon) +
     toDigits(traitsIndex, NUMBER_WIDTH) +
     horizonDigits(horizon);
-  return fields + checkDigit(fields, 0, cellNumberOf(lon), cellNumberOf(lat));
+  return fields + toDigits(checkDigit(fields, 0, cellNumberOf(lon), cellNumberOf(lat)), 1);
 }
 
 export function verifyRecord({ records, x, y }: PackedCell, index: number): void {
   const start = index * RECORD_LENGTH;
-  if (records[start + CHECK_AT] !== checkDigit(records, start, x, y)) {
+  if (readDigits(records, start + CHECK_AT, 1) !== checkDigit(records, start, x, y)) {
     throw damaged('a terrace fails its check digit');
   }
 }

@@ -1,3 +1,4 @@
+import type { Municipalities } from '../dataset/Municipalities';
 import { damaged } from '../DatasetError';
 import { CATEGORIES, HEIGHT_SOURCES, POSITION_SOURCES } from '../model';
 import type { Terrace, WeeklyHours } from '../model';
@@ -15,6 +16,8 @@ export type Traits = Pick<
 const CONFIRMED = [undefined, true, false];
 const POSITIONS = [undefined, ...POSITION_SOURCES];
 const HEIGHTS = [undefined, ...HEIGHT_SOURCES];
+/** After a digit for each of the four choices. */
+const MUNICIPALITY_AT = 4;
 const MUNICIPALITY_WIDTH = 2;
 const MINUTE_WIDTH = 3;
 /** Opens a list of hours, so that "never open" differs from "unknown". */
@@ -56,7 +59,11 @@ function choose<Choice>(choices: readonly Choice[], digits: string, at: number):
   return choices[index] as Choice;
 }
 
-export function unpackTraits(line: string, municipalityAt: (index: number) => string): Traits {
+export function readMunicipalityNumber(line: string): number {
+  return readDigits(line, MUNICIPALITY_AT, MUNICIPALITY_WIDTH);
+}
+
+export function unpackTraits(line: string, municipalities: Municipalities): Traits {
   const [digits = '', hours, permitHours] = line.split(FIELD_END);
   if (hours === undefined || permitHours === undefined) throw damaged('a terrace has no kind');
   return withoutUndefined({
@@ -64,7 +71,7 @@ export function unpackTraits(line: string, municipalityAt: (index: number) => st
     confirmed: choose(CONFIRMED, digits, 1),
     position: choose(POSITIONS, digits, 2),
     heights: choose(HEIGHTS, digits, 3),
-    municipality: municipalityAt(readDigits(digits, 4, MUNICIPALITY_WIDTH)),
+    municipality: municipalities.at(readMunicipalityNumber(digits)).name,
     hours: unpackHours(hours),
     permitHours: unpackHours(permitHours),
   });

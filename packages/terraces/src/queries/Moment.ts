@@ -1,7 +1,7 @@
 import { firstSampleWhere, floorToSample, MINUTE_MS, minuteOfWeekAt, restOfDay } from '@sunny/sun';
 import type { SunState } from '@sunny/sun';
 import type { Dataset } from '../dataset/Dataset';
-import { stateInCell } from '../dataset/stateInCell';
+import { addStatesInCell, stateInCell } from '../dataset/statesInCell';
 import { openStateOfWeek } from '../hours';
 import { wantedState, type FilterName, type Filters } from './filters';
 
@@ -26,22 +26,17 @@ export class Moment {
   }
 
   stateOf(row: number): SunState {
-    return this.stateAt(row, this.sampleMs);
+    const cell = this.dataset.cellOf(row);
+    return stateInCell(cell, row - cell.firstRow, this.dataset.suns.over(cell, this.sampleMs));
   }
 
-  /** Twice as fast as `stateOf` for each, when the rows are in order. */
+  /** Several times as fast as `stateOf` for each, when the rows are in order. */
   statesOf(rows: readonly number[]): SunState[] {
+    const { dataset, sampleMs } = this;
     const states: SunState[] = [];
-    const { length } = rows;
-    for (let at = 0; at < length;) {
-      const cell = this.dataset.cellOf(rows[at]!);
-      const sun = this.dataset.suns.over(cell, this.sampleMs);
-      const { firstRow, count } = cell;
-      let index = rows[at]! - firstRow;
-      do {
-        states[at] = stateInCell(cell, index, sun);
-        index = rows[++at]! - firstRow;
-      } while (index >= 0 && index < count);
+    while (states.length < rows.length) {
+      const cell = dataset.cellOf(rows[states.length]!);
+      addStatesInCell(cell, rows, dataset.suns.over(cell, sampleMs), states);
     }
     return states;
   }
@@ -49,9 +44,14 @@ export class Moment {
   /** When a row's present state ends, looking no further than `latestMs`. */
   untilOf(row: number, latestMs = Infinity): number {
     this.midnightMs ??= restOfDay(this.sampleMs).endMs;
+    const { suns } = this.dataset;
+    const cell = this.dataset.cellOf(row);
+    const index = row - cell.firstRow;
     const state = this.stateOf(row);
-    const span = { startMs: this.sampleMs, endMs: Math.min(latestMs, this.midnightMs) };
-    return firstSampleWhere(span, (sampleMs) => this.stateAt(row, sampleMs) !== state);
+    return firstSampleWhere(
+      { startMs: this.sampleMs, endMs: Math.min(latestMs, this.midnightMs) },
+      (sampleMs) => stateInCell(cell, index, suns.over(cell, sampleMs)) !== state,
+    );
   }
 
   /** Whether a row passes one filter. One that is switched off lets every row pass. */
@@ -99,10 +99,5 @@ export class Moment {
   private isClosed(row: number): boolean {
     this.minuteOfWeek ??= minuteOfWeekAt(this.sampleMs);
     return openStateOfWeek(this.dataset.traitsOf(row), this.minuteOfWeek) === 'closed';
-  }
-
-  private stateAt(row: number, sampleMs: number): SunState {
-    const cell = this.dataset.cellOf(row);
-    return stateInCell(cell, row - cell.firstRow, this.dataset.suns.over(cell, sampleMs));
   }
 }

@@ -1,42 +1,50 @@
 import type { Cell } from '../dataset/Cell';
 import type { Dataset } from '../dataset/Dataset';
 import type { Municipality } from '../dataset/Municipalities';
+import { Lines } from '../format/Lines';
+import { joinLines } from '../format/text';
 import { searchKey } from './plainSpelling';
 
 /** What people type for the towns whose official name is another. */
 const OTHER_NAMES = new Map([
-  ['s gravenhage', ['den haag', 'the hague']],
-  ['s hertogenbosch', ['den bosch']],
+  ['s gravenhage', 'den haag| the hague'],
+  ['s hertogenbosch', 'den bosch'],
 ]);
+
+/** Each of a municipality's names stands between "| " and "|", so a whole one can be told. */
+function lineOf({ name }: Municipality): string {
+  const key = searchKey(name);
+  return OTHER_NAMES.has(key) ? `| ${key}| ${OTHER_NAMES.get(key)}|` : `| ${key}|`;
+}
 
 /** The dataset already holds plain spellings, so all that search adds is their lower case. */
 export class SearchIndex {
-  /** Each with the keys of its names, every one between spaces. */
-  readonly municipalities: readonly { municipality: Municipality; keys: string[] }[];
-  /** All municipalities' keys in one text. */
-  readonly municipalityText: string;
-  private readonly keysByName = new Map<string, string>();
+  private readonly municipalityKeys: Lines;
   private readonly lowered = { names: new Map<Cell, string>(), addresses: new Map<Cell, string>() };
 
-  constructor(dataset: Dataset) {
-    this.municipalities = dataset.municipalities.all().map((municipality) => {
-      const key = searchKey(municipality.name);
-      const keys = [key, ...(OTHER_NAMES.get(key) ?? [])].map((name) => ` ${name} `);
-      this.keysByName.set(municipality.name, keys.join(''));
-      return { municipality, keys };
-    });
-    this.municipalityText = [...this.keysByName.values()].join('');
+  constructor(private readonly dataset: Dataset) {
+    const lines = dataset.municipalities.all().map(lineOf);
+    this.municipalityKeys = new Lines(joinLines(lines), lines.length);
   }
 
-  keysOf(municipalityName: string): string {
-    return this.keysByName.get(municipalityName) ?? '';
+  /** The numbers of the municipalities whose name holds a text. */
+  municipalitiesWith(needle: string): number[] {
+    return this.municipalityKeys.indexesWith(needle);
+  }
+
+  /** Those with a word that starts with the phrase: a whole name first, then the most terraces. */
+  municipalitiesStarting(phrase: string): Municipality[] {
+    const at = (number: number) => this.dataset.municipalities.at(number);
+    const whole = this.municipalitiesWith(`| ${phrase}|`).map(at);
+    const all = this.municipalitiesWith(` ${phrase}`).map(at);
+    return [...new Set([...whole, ...all.sort((a, b) => b.terraceCount - a.terraceCount)])];
   }
 
   /** The indexes in a cell whose name or address holds a text. */
   indexesWith(cell: Cell, column: 'names' | 'addresses', needle: string): number[] {
-    let text = this.lowered[column].get(cell);
-    if (text === undefined)
-      this.lowered[column].set(cell, (text = cell.packed[column].toLowerCase()));
+    const texts = this.lowered[column];
+    let text = texts.get(cell);
+    if (text === undefined) texts.set(cell, (text = cell.packed[column].toLowerCase()));
     return text.includes(needle) ? cell.lines(column).indexesWith(needle, text) : [];
   }
 }

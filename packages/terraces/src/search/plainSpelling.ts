@@ -1,3 +1,4 @@
+const ALREADY_PLAIN = /^[0-9A-Za-z]+$/;
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f\ufe0f'`\u2018\u2019\u02bc]/g;
 const SPACES_AND_PUNCTUATION = /[^0-9A-Za-z\u00c0-\u1fff\u2070-\u2fff\u3040-\uffff]+/g;
 const BEYOND_ASCII = /[^ -~]/g;
@@ -32,6 +33,7 @@ function inAscii(letter: string): string {
  * so most names are their own plain spelling and the dataset holds them once.
  */
 export function plainSpelling(text: string): string {
+  if (ALREADY_PLAIN.test(text)) return text;
   return text
     .replace(ACUTE_ACCENT, '') // Typed as an apostrophe, and would decompose into a space.
     .normalize('NFKD')

@@ -1,0 +1,59 @@
+// The sunny test on packed records, in three steps from cheap to exact. Each step answers only
+// where it is sure, so the result is always what `sunStateAt` gives for the terrace.
+import { sunStateBehind, type AreaSun, type SunState } from '@sunny/sun';
+import { BASE, readDigits, ZERO_CODE } from '../format/digits';
+import { DEGREES_AT, readBinDeg, RECORD_LENGTH } from '../format/record';
+import type { Cell } from './Cell';
+
+/** A bin is its whole degrees, or this much more. */
+const HALF_DEG = 0.5;
+
+function exactState(cell: Cell, index: number, sampleMs: number): SunState {
+  const place = { lat: cell.latOf(index), lon: cell.lonOf(index) };
+  return sunStateBehind((bin) => readBinDeg(cell.packed.records, index, bin), place, sampleMs);
+}
+
+/** Compares the cell's sun with the line between the whole degrees of two bins. */
+export function stateInCell(cell: Cell, index: number, sun: AreaSun): SunState {
+  if (sun.isDown) return 'night';
+  const { records } = cell.packed;
+  const start = index * RECORD_LENGTH + DEGREES_AT;
+  const fromDeg = readDigits(records, start + sun.bin, 1);
+  const riseDeg = readDigits(records, start + sun.nextBin, 1) - fromDeg;
+  const clearanceDeg = sun.elevationDeg - (fromDeg + riseDeg * sun.share);
+  const slackDeg = sun.slackDeg + sun.slackPerRise * (Math.abs(riseDeg) + HALF_DEG);
+  if (clearanceDeg > slackDeg + HALF_DEG) return 'sunny';
+  if (clearanceDeg < -slackDeg) return 'shade';
+  return exactState(cell, index, sun.sampleMs);
+}
+
+/**
+ * Adds to `states` those of the next rows, for as long as they are in this cell. Nine in ten have
+ * both bins well under the sun or well over it. This is the app's hottest loop, and without a JIT
+ * a call costs more than all of it, so it compares the characters themselves.
+ */
+export function addStatesInCell(
+  cell: Cell,
+  rows: readonly number[],
+  sun: AreaSun,
+  states: SunState[],
+) {
+  const { firstRow, count } = cell;
+  const { records } = cell.packed;
+  const fromAt = DEGREES_AT + sun.bin;
+  const toAt = DEGREES_AT + sun.nextBin;
+  const length = RECORD_LENGTH;
+  const lowest = ZERO_CODE;
+  const highest = ZERO_CODE + BASE - 1;
+  const under = lowest + sun.elevationDeg - sun.slackDeg - HALF_DEG;
+  const over = lowest + sun.elevationDeg + sun.slackDeg;
+  for (let at = states.length; at < rows.length; at++) {
+    const index = rows[at]! - firstRow;
+    if (index < 0 || index >= count) return;
+    const from = records.charCodeAt(index * length + fromAt);
+    const to = records.charCodeAt(index * length + toAt);
+    if (from < under && to < under && from >= lowest && to >= lowest) states[at] = 'sunny';
+    else if (from > over && to > over && from <= highest && to <= highest) states[at] = 'shade';
+    else states[at] = stateInCell(cell, index, sun);
+  }
+}
