@@ -25,6 +25,7 @@ export const bundleCli = () =>
       banner: {
         js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
       },
+      define: { __filename: 'import.meta.filename' },
       logLevel: 'error',
     });
     fs.writeFileSync(path.join(outdir, 'package.json'), '{ "type": "module" }\n');

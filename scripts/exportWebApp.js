@@ -21,8 +21,6 @@ export const exportWebApp = () =>
   cachedBuild('web', INPUTS, async (folder) => {
     await runExpo(['export', '--platform', 'web', '--output-dir', folder], {
       EXPO_OFFLINE: '1',
-      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-      EXPO_UNSTABLE_TREE_SHAKING: '1',
     });
     fs.rmSync(path.join(folder, 'metadata.json'));
     makeAddressesRelative(folder);

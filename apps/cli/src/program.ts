@@ -44,6 +44,16 @@ program
   .action(async (file, options) => (await import('./commands/runExport')).runExport(file, options));
 
 program
+  .command('pack')
+  .summary('pack plain JSON into a dataset')
+  .description(
+    'The reverse of export. It needs only "terraces", each with id, name, category, lat, lon, municipality and horizon.',
+  )
+  .argument('<file>', 'plain JSON or GeoJSON, as export prints it')
+  .requiredOption('--out <dataset>', 'the file to write')
+  .action(async (file, options) => (await import('./commands/runPack')).runPack(file, options));
+
+program
   .command('day')
   .summary("print each terrace's sun intervals on a date")
   .description(

@@ -7,13 +7,17 @@ const LAUNCHER = fileURLToPath(new URL('../../../scripts/dataset.js', import.met
 
 type Env = Record<string, string>;
 
-/** Starts the real, bundled command: offline, and with no setting but those given. */
-export function startCommand(args: string[], env: Env = {}) {
-  const inherited = Object.entries(process.env).filter(([name]) => !/^(SUNNY_|PORT$)/.test(name));
-  return spawn(process.execPath, [LAUNCHER, ...args], {
-    env: { ...Object.fromEntries(inherited), SUNNY_OFFLINE: '1', ...env },
-  });
+/** Offline, with no setting but those given and nothing of the test runner or of `npm run`. */
+export function cleanEnvironment(env: Env = {}) {
+  const inherited = Object.entries(process.env).filter(
+    ([name]) => !/^(SUNNY_|PORT$|NODE_ENV$|npm_config_local_prefix$|npm_package_)/.test(name),
+  );
+  return { ...Object.fromEntries(inherited), SUNNY_OFFLINE: '1', ...env };
 }
+
+/** Starts the real, bundled command. */
+export const startCommand = (args: string[], env?: Env) =>
+  spawn(process.execPath, [LAUNCHER, ...args], { env: cleanEnvironment(env) });
 
 export async function runCommand(args: string[], env: Env = {}) {
   const child = startCommand(args, env);

@@ -1,6 +1,5 @@
-import type { Terrace } from '@sunny/terraces';
-import type { Feature } from 'geojson';
 import { readDataset } from '../datasetFile';
+import { toFeature } from '../plain/toFeature';
 import { printLines } from '../printLines';
 
 export async function runExport(file: string, options: { format: 'json' | 'geojson' }) {
@@ -11,11 +10,6 @@ export async function runExport(file: string, options: { format: 'json' | 'geojs
       ? jsonLines(info, 'terraces', dataset.all())
       : jsonLines({ type: 'FeatureCollection', ...info }, 'features', dataset.all().map(toFeature)),
   );
-}
-
-function toFeature({ lat, lon, ...properties }: Terrace): Feature {
-  const geometry = { type: 'Point' as const, coordinates: [lon, lat] };
-  return { type: 'Feature', id: properties.id, geometry, properties };
 }
 
 /** One JSON document with each item on a line of its own, so that grep and diff work on it. */

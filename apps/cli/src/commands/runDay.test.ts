@@ -1,0 +1,42 @@
+import { flatHorizon, makeTerrace } from '@sunny/terraces/testing';
+import { describe, expect, it } from 'vitest';
+import { runCommand } from '../../test/runCommand';
+import { writeDatasetFixture } from '../../test/writeFixture';
+
+const southernGap = flatHorizon(90).fill(60, 30, 41);
+
+function day(args, env = {}) {
+  const file = writeDatasetFixture([
+    makeTerrace({ id: 'gap', name: 'Gap', lat: 52.3731, lon: 4.8897, horizon: southernGap }),
+    makeTerrace({ id: 'well', name: 'Well', lat: 52.38, horizon: flatHorizon(90) }),
+  ]);
+  return runCommand(['day', file, ...args], env);
+}
+
+describe('day', () => {
+  it.each(['Europe/Amsterdam', 'Asia/Tokyo'])('prints Amsterdam times in %s', async (TZ) => {
+    const { stdout } = await day(['--date', '2027-06-21'], { TZ });
+    expect(stdout).toBe(
+      '{"id":"gap","name":"Gap","intervals":[{"start":"13:05","end":"14:25","minutes":80}]}\n' +
+        '{"id":"well","name":"Well","intervals":[]}\n',
+    );
+  });
+
+  it('prints one terrace by its id', async () => {
+    const { stdout } = await day(['--date', '2027-05-01', '--id', 'gap']);
+    expect(JSON.parse(stdout)).toEqual({ id: 'gap', name: 'Gap', intervals: [] });
+  });
+
+  it.each([
+    [['--date', '2027-02-30'], '"2027-02-30"'],
+    [['--date', '21-06-2027'], 'YYYY-MM-DD'],
+    [['--date', '2027-06-21', '--id', 'gone'], 'no terrace with the id "gone"'],
+    [[], '--date'],
+  ])('refuses %j', async (args, cause) => {
+    expect(await day(args)).toEqual({
+      stdout: '',
+      exitCode: 1,
+      stderr: expect.stringContaining(cause),
+    });
+  });
+});

@@ -1,0 +1,30 @@
+import type { Terrace } from '@sunny/terraces';
+import { makePacked } from '@sunny/terraces/testing';
+import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { temporaryFolder } from './temporaryFolder';
+
+/** Writes a file, by default into a folder of its own, and returns its path. */
+export function writeFixture(name: string, content: string | Buffer, folder = temporaryFolder()) {
+  const file = path.join(folder, name);
+  mkdirSync(path.dirname(file), { recursive: true });
+  writeFileSync(file, content);
+  return file;
+}
+
+export const writeDatasetFixture = (terraces: Terrace[]) =>
+  writeFixture('dataset.json', JSON.stringify(makePacked(terraces)));
+
+export const APP_SCRIPT = '_expo/static/js/web/index-0123.js';
+
+/** The real page around a stand-in script, because exporting the app takes too long for these tests. */
+export function writeWebAppFixture() {
+  const folder = path.join(temporaryFolder(), 'app');
+  cpSync(fileURLToPath(new URL('../../mobile/public', import.meta.url)), folder, {
+    recursive: true,
+  });
+  writeFixture(APP_SCRIPT, 'console.log("sun");\n'.repeat(500), folder);
+  writeFixture('service-worker.js', 'self.__WB_MANIFEST', folder);
+  return folder;
+}
