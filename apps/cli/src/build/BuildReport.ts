@@ -23,5 +23,6 @@ export interface BuildReport extends Outcome {
     readonly estimatedHeights: number;
   };
   readonly skipped: SkippedFeatures;
+  readonly emptyFiles: readonly string[];
   readonly ignoredFiles: readonly string[];
 }

@@ -133,6 +133,7 @@ it('skips, counts and names faulty features, and names files that it ignores', a
     ),
     'buildings/point.geojsonl': [osm('Punt', 0, 0)],
     'buildings/more.json': '{}',
+    'buildings/empty.geojsonl': '',
     'buildings/._all.geojsonl': 'left by macOS',
   });
   expect(namesOf(built)).toEqual(['Café Zon', 'y'.repeat(200)]);
@@ -140,7 +141,8 @@ it('skips, counts and names faulty features, and names files that it ignores', a
   expect(built.text).toMatch(/more\.geojsonl, line 1 .*: its name is longer than 400 characters/);
   expect(built.text).toContain('line 2 ("Nergens"): it has no geometry');
   expect(built.text).toContain('("Punt"): it is a Point, not an area');
-  expect(built.text).toMatch(/Ignored .*more\.json/);
+  expect(built.text).toMatch(/Ignored .*more\.json: not named/);
+  expect(built.text).toMatch(/Ignored .*empty\.geojsonl: it holds no feature/);
 });
 
 it('credits the sources of sources.json, else those that the file names tell', async () => {

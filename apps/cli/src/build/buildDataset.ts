@@ -23,7 +23,7 @@ export async function buildDataset(options: DatasetOptions): Promise<BuildReport
   await checkOutput(out, files);
   const credits = await readCredits(folder, files);
   const sources = await readSources(files, progress);
-  const { scene, skipped } = sources;
+  const { scene, skipped, emptyFiles } = sources;
   const refuse = (problem: string, details: string[] = []) =>
     new UserError([problem, ...details, ...formatSkipped(skipped)].join('\n'));
 
@@ -47,5 +47,5 @@ export async function buildDataset(options: DatasetOptions): Promise<BuildReport
     buildings: scene.buildingCount,
     estimatedHeights: scene.estimatedHeightCount,
   };
-  return { ...outcome, out, sizeBytes, read, skipped, ignoredFiles: ignored };
+  return { ...outcome, out, sizeBytes, read, skipped, emptyFiles, ignoredFiles: ignored };
 }

@@ -71,6 +71,7 @@ export function formatReport(report: BuildReport, { verbose = false } = {}): str
     }),
     ...formatDropped(report.dropped, limit),
     ...formatSkipped(report.skipped),
+    ...report.emptyFiles.map((file) => `Ignored ${file}: it holds no feature.`),
     ...report.ignoredFiles.map((file) => `Ignored ${file}: not named as GeoJSON.`),
   ].join('\n');
 }

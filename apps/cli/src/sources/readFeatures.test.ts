@@ -46,6 +46,8 @@ describe('gives the same features for', () => {
     ],
     ['lines named .geojson', 'a.geojson', lines],
     ['a collection named .geojsonl', 'a.geojsonl', collection(CLEAN)],
+    ['coordinates as text', 'a.geojsonl', lines.replace(/\d+\.\d+/g, '"$&"')],
+    ['a miswritten type', 'a.geojsonl', lines.replaceAll('Feature', 'feature')],
     ['3D coordinates', 'a.geojsonl', lines.replace(/(\d,52\.\d+)\]/g, '$1,-1.5]')],
   ])('%s', async (_, name, content) => {
     expect(await read(name, content)).toEqual({ features: CLEAN, skipped: [] });

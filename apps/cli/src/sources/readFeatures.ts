@@ -16,8 +16,8 @@ export interface FeatureListener {
 /** Below this many faults, a file is too small to tell chance from the wrong kind of file. */
 const MIN_FAULTS_TO_REFUSE = 20;
 
-/** Streams the features of one GeoJSON file of any supported form. */
-export async function readFeatures(file: string, listener: FeatureListener): Promise<void> {
+/** Streams the features of one GeoJSON file of any supported form, and returns their number. */
+export async function readFeatures(file: string, listener: FeatureListener): Promise<number> {
   const isDocument = /\.geojson(\.gz)?$/i.test(file);
   let line = 1;
   let count = 0;
@@ -27,7 +27,7 @@ export async function readFeatures(file: string, listener: FeatureListener): Pro
 
   const parser = (isDocument ? documentParser : lineParser)((value) => {
     count++;
-    isGeoJson ||= (value as { type?: unknown } | null)?.type === 'Feature';
+    isGeoJson ||= isFeature(value);
     try {
       listener.onFeature(readFeature(value));
     } catch (error) {
@@ -60,11 +60,18 @@ export async function readFeatures(file: string, listener: FeatureListener): Pro
       `${faultCount} of a file's ${count} features are faulty. First: ${firstFault}.`,
     );
   }
+  return count;
+}
+
+/** Either sign will do: a building that is skipped over its label would cast no shade. */
+function isFeature(value: unknown): value is Record<string, unknown> {
+  const { type, geometry } = (value ?? {}) as Record<string, unknown>;
+  return type === 'Feature' || geometry !== undefined;
 }
 
 function readFeature(value: unknown): SourceFeature {
-  const { type, id, properties, geometry } = (value ?? {}) as Record<string, unknown>;
-  if (type !== 'Feature') throw new FeatureFault('not a GeoJSON Feature');
+  if (!isFeature(value)) throw new FeatureFault('not a GeoJSON Feature');
+  const { id, properties, geometry } = value;
   if (typeof (properties ?? {}) !== 'object') throw new FeatureFault('properties is not an object');
   return {
     id,

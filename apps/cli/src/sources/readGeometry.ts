@@ -34,10 +34,18 @@ function listOf(value: unknown, minLength: number): unknown[] {
 }
 
 function readPosition(value: unknown): Position {
+  if (Array.isArray(value)) {
+    if (value.length > 2) value.length = 2;
+    // Converters from CSV leave numbers as text.
+    if (typeof value[0] === 'string') value[0] = numberIn(value[0]);
+    if (typeof value[1] === 'string') value[1] = numberIn(value[1]);
+  }
   checkPosition(value);
-  if (value.length > 2) value.length = 2;
   return value;
 }
+
+const numberIn = (text: string): number | null =>
+  Number.isFinite(Number(text)) && text.trim() ? Number(text) : null;
 
 function readPositions(value: unknown, minLength: number): Position[] {
   const positions = listOf(value, minLength);
