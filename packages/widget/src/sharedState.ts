@@ -1,3 +1,4 @@
+import { wallClock } from '@sunny/sun';
 import * as z from 'zod/mini';
 
 const SHARED_STATE_VERSION = 1;
@@ -8,7 +9,7 @@ const snapshotSchema = z.object({
   terraceId: z.nullable(z.string()),
   name: z.string(),
   distanceM: z.number().check(z.gte(0)),
-  sunUntil: z.nullable(z.string().check(z.regex(/^\d\d:\d\d$/))),
+  sunUntil: z.nullable(z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/))),
   computedAt: z.iso.datetime(),
   doubt: z.nullable(z.enum(['unconfirmed', 'estimated'])),
   isDemo: z.boolean(),
@@ -53,10 +54,12 @@ export function parseSharedState(text: string): SharedState | null {
   }
 }
 
-/** Whether the stored text already says this, apart from when its snapshot was taken. */
+const dateOf = ({ snapshot }: SharedState) => wallClock(Date.parse(snapshot.computedAt)).date;
+
+/** Whether the stored text already says this, apart from its snapshot's time of day. */
 export function isAlreadyShared(stored: string | null, state: SharedState): boolean {
   const previous = stored === null ? null : parseSharedState(stored);
-  if (!previous) return false;
+  if (!previous || dateOf(previous) !== dateOf(state)) return false;
   const snapshot = { ...state.snapshot, computedAt: previous.snapshot.computedAt };
   return formatSharedState({ ...state, snapshot }) === stored;
 }
