@@ -2,6 +2,7 @@ import type { LatLon } from '@sunny/sun';
 import FlatQueue from 'flatqueue';
 import { LocalFrame } from '../geometry/LocalFrame';
 import type { Scene } from '../Scene';
+import type { BuildingData } from '../store/sceneData';
 import { UNITS_PER_DEGREE } from '../store/shapeFormat';
 import type { RayFan } from './RayFan';
 import { Silhouette } from './Silhouette';
@@ -16,6 +17,7 @@ const EYE_M = 1.2;
  */
 export class SkylineCaster {
   private readonly silhouette: Silhouette;
+  private readonly data: BuildingData;
   private readonly queue = new FlatQueue<number>();
 
   constructor(
@@ -23,45 +25,43 @@ export class SkylineCaster {
     fan: RayFan,
   ) {
     this.silhouette = new Silhouette(fan);
+    this.data = scene.data.buildings;
   }
 
   /** `groundM` is NaN on unknown ground. The result is overwritten by the next cast. */
   cast(seat: LatLon, groundM: number): Silhouette {
     const { silhouette, queue } = this;
     const { buildings } = this.scene;
-    const { count, firstChild } = buildings.data;
+    const { count, firstChild, boxes } = buildings.data;
     const frame = new LocalFrame(seat);
+    const eyeX = seat.lon * UNITS_PER_DEGREE;
+    const eyeY = seat.lat * UNITS_PER_DEGREE;
+    const unitXM = frame.metresPerLon / UNITS_PER_DEGREE;
+    const unitYM = frame.metresPerLat / UNITS_PER_DEGREE;
 
     silhouette.clear();
     queue.push(buildings.root, 0);
-    for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
-      if (this.threatOf(node, frame, groundM) === 0) continue;
-      if (node < count) {
-        silhouette.draw(node, buildings.outlineOf(node, frame), this.riseOf(node, groundM));
-        continue;
-      }
-      for (let child = firstChild[node - count]!; child < firstChild[node - count + 1]!; child++) {
-        const threat = this.threatOf(child, frame, groundM);
-        if (threat > 0) queue.push(child, -threat);
+    for (let parent = queue.pop(); parent !== undefined; parent = queue.pop()) {
+      for (let node = firstChild[parent - count]!; node < firstChild[parent - count + 1]!; node++) {
+        const riseM = this.riseOf(node, groundM);
+        const threat = silhouette.threatOf(
+          (boxes[4 * node]! - eyeX) * unitXM,
+          (boxes[4 * node + 1]! - eyeY) * unitYM,
+          (boxes[4 * node + 2]! - eyeX) * unitXM,
+          (boxes[4 * node + 3]! - eyeY) * unitYM,
+          riseM,
+        );
+        if (threat === 0) continue;
+        if (node < count) silhouette.draw(node, buildings.outlineOf(node, frame), riseM);
+        else queue.push(node, -threat);
       }
     }
     return silhouette;
   }
 
-  private threatOf(node: number, frame: LocalFrame, groundM: number): number {
-    const { boxes } = this.scene.buildings.data;
-    return this.silhouette.threatOf(
-      frame.xOf(boxes[4 * node]! / UNITS_PER_DEGREE),
-      frame.yOf(boxes[4 * node + 1]! / UNITS_PER_DEGREE),
-      frame.xOf(boxes[4 * node + 2]! / UNITS_PER_DEGREE),
-      frame.yOf(boxes[4 * node + 3]! / UNITS_PER_DEGREE),
-      this.riseOf(node, groundM),
-    );
-  }
-
   /** How far a node's roofs reach above the eye. Where a ground level is unknown, all is level. */
   private riseOf(node: number, groundM: number): number {
-    const { heightM, roofM, shapes } = this.scene.data.buildings;
+    const { heightM, roofM, shapes } = this.data;
     if (Number.isNaN(groundM) || roofM[node] === -Infinity) return heightM[node]! - EYE_M;
     const aboveSeatM = roofM[node]! - groundM;
     // An inner node may also hold buildings without a ground level.

@@ -4,7 +4,7 @@ import { Column, sharedArray } from './Column';
 import { END, PAGE_BITS, UNITS_PER_DEGREE, unitsPerStep, type ShapeData } from './shapeFormat';
 
 /** Small nodes let the caster rule out more of a town with each test. */
-const CHILDREN_PER_NODE = 6;
+const CHILDREN_PER_NODE = 4;
 
 const toUnits = (degrees: number | undefined) => Math.round(degrees! * UNITS_PER_DEGREE);
 
