@@ -10,6 +10,11 @@ import type { Cell } from './Cell';
 import { firstIndexWhere } from './firstIndexWhere';
 import type { Municipalities } from './Municipalities';
 
+/** Apart from `cellOf`, because without a JIT a function with a closure allocates at every call. */
+function indexOfCellWith(cells: readonly Cell[], row: number): number {
+  return firstIndexWhere(cells.length, (at) => cells[at]!.firstRow > row) - 1;
+}
+
 /**
  * An opened dataset. A row is a terrace's number in it: what takes a row reads the packed form in
  * place, and only `terraceAt` builds an object. Any method throws a DatasetError on damage.
@@ -18,7 +23,7 @@ export class Dataset {
   readonly suns = new AreaSuns();
   private readonly terraces = new Map<number, Terrace>();
   private readonly terracesById = new Map<string, Terrace>();
-  private lastCell: Cell | undefined;
+  private lastCellAt = 0;
 
   constructor(
     readonly info: DatasetInfo,
@@ -41,12 +46,17 @@ export class Dataset {
   }
 
   cellOf(row: number): Cell {
-    // Rows are mostly asked for in order.
-    const { lastCell: last, cells } = this;
+    // Rows are mostly asked for in order, so the last cell and the one after it are tried first.
+    const { cells, lastCellAt } = this;
+    const last = cells[lastCellAt];
     if (last && row >= last.firstRow && row < last.firstRow + last.count) return last;
-    const cell = cells[firstIndexWhere(cells.length, (at) => cells[at]!.firstRow > row) - 1];
-    if (!cell || row >= cell.firstRow + cell.count) throw new RangeError(`There is no row ${row}`);
-    return (this.lastCell = cell);
+    const isNext = cells[lastCellAt + 1]?.firstRow === row;
+    const at = isNext ? lastCellAt + 1 : indexOfCellWith(cells, row);
+    const cell = cells[at];
+    if (!cell || !(row < cell.firstRow + cell.count))
+      throw new RangeError(`There is no row ${row}`);
+    this.lastCellAt = at;
+    return cell;
   }
 
   placeOf(row: number): LatLon {

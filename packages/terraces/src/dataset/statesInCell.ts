@@ -28,32 +28,36 @@ export function stateInCell(cell: Cell, index: number, sun: AreaSun): SunState {
 }
 
 /**
- * Adds to `states` those of the next rows, for as long as they are in this cell. Nine in ten have
- * both bins well under the sun or well over it. This is the app's hottest loop, and without a JIT
- * a call costs more than all of it, so it compares the characters themselves.
+ * Fills `states` from `first` on, for as long as the rows are in this cell, and returns where it
+ * stopped. Nine in ten have both bins well under the sun or well over it. This is the app's hottest
+ * loop, and without a JIT a call costs more than all of it, so it compares the characters themselves.
  */
-export function addStatesInCell(
+export function fillStatesInCell(
   cell: Cell,
-  rows: readonly number[],
   sun: AreaSun,
+  rows: readonly number[],
   states: SunState[],
-) {
+  first: number,
+): number {
   const { firstRow, count } = cell;
   const { records } = cell.packed;
+  const { length } = rows;
+  const stride = RECORD_LENGTH;
   const fromAt = DEGREES_AT + sun.bin;
   const toAt = DEGREES_AT + sun.nextBin;
-  const length = RECORD_LENGTH;
   const lowest = ZERO_CODE;
   const highest = ZERO_CODE + BASE - 1;
-  const under = lowest + sun.elevationDeg - sun.slackDeg - HALF_DEG;
-  const over = lowest + sun.elevationDeg + sun.slackDeg;
-  for (let at = states.length; at < rows.length; at++) {
+  const under = Math.ceil(lowest + sun.elevationDeg - sun.slackDeg - HALF_DEG);
+  const over = Math.floor(lowest + sun.elevationDeg + sun.slackDeg);
+  for (let at = first; at < length; at++) {
     const index = rows[at]! - firstRow;
-    if (index < 0 || index >= count) return;
-    const from = records.charCodeAt(index * length + fromAt);
-    const to = records.charCodeAt(index * length + toAt);
+    if (index < 0 || index >= count) return at;
+    const start = index * stride;
+    const from = records.charCodeAt(start + fromAt);
+    const to = records.charCodeAt(start + toAt);
     if (from < under && to < under && from >= lowest && to >= lowest) states[at] = 'sunny';
     else if (from > over && to > over && from <= highest && to <= highest) states[at] = 'shade';
     else states[at] = stateInCell(cell, index, sun);
   }
+  return length;
 }

@@ -1,7 +1,7 @@
 import { firstSampleWhere, floorToSample, MINUTE_MS, minuteOfWeekAt, restOfDay } from '@sunny/sun';
 import type { SunState } from '@sunny/sun';
 import type { Dataset } from '../dataset/Dataset';
-import { addStatesInCell, stateInCell } from '../dataset/statesInCell';
+import { fillStatesInCell, stateInCell } from '../dataset/statesInCell';
 import { openStateOfWeek } from '../hours';
 import { wantedState, type FilterName, type Filters } from './filters';
 
@@ -33,10 +33,10 @@ export class Moment {
   /** Several times as fast as `stateOf` for each, when the rows are in order. */
   statesOf(rows: readonly number[]): SunState[] {
     const { dataset, sampleMs } = this;
-    const states: SunState[] = [];
-    while (states.length < rows.length) {
-      const cell = dataset.cellOf(rows[states.length]!);
-      addStatesInCell(cell, rows, dataset.suns.over(cell, sampleMs), states);
+    const states = new Array<SunState>(rows.length);
+    for (let at = 0; at < rows.length;) {
+      const cell = dataset.cellOf(rows[at]!);
+      at = fillStatesInCell(cell, dataset.suns.over(cell, sampleMs), rows, states, at);
     }
     return states;
   }
