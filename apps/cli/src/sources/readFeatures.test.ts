@@ -95,8 +95,9 @@ describe('refuses', () => {
     [
       'a.geojsonl',
       Array(30).fill(pointAt(null)),
-      /30 of a file's 30 features are faulty.*a\.geojsonl, line 1/,
+      /30 of a file's first 30 features are faulty.*a\.geojsonl, line 1/,
     ],
+    ['a.geojsonl', '0\n'.repeat(5000), /1000 of a file's first 1000 features are faulty/],
     ['a.geojson', '['.repeat(100), /nested more than 64 deep/],
   ])('%s, case %#', async (name, content, message) => {
     await expect(read(name, content)).rejects.toThrow(message);

@@ -15,6 +15,8 @@ export interface FeatureListener {
 
 /** Below this many faults, a file is too small to tell chance from the wrong kind of file. */
 const MIN_FAULTS_TO_REFUSE = 20;
+/** A large file of the wrong kind is refused without being read to its end. */
+const FAULTS_BETWEEN_CHECKS = 1000;
 
 /** Streams the features of one GeoJSON file of any supported form, and returns their number. */
 export async function readFeatures(file: string, listener: FeatureListener): Promise<number> {
@@ -24,6 +26,14 @@ export async function readFeatures(file: string, listener: FeatureListener): Pro
   let faultCount = 0;
   let isGeoJson = false;
   let firstFault: string | undefined;
+
+  function refuseIfMostlyFaulty(): void {
+    if (faultCount >= MIN_FAULTS_TO_REFUSE && faultCount > count / 2) {
+      throw new UserError(
+        `${faultCount} of a file's first ${count} features are faulty. First: ${firstFault}.`,
+      );
+    }
+  }
 
   const parser = (isDocument ? documentParser : lineParser)((value) => {
     count++;
@@ -37,6 +47,7 @@ export async function readFeatures(file: string, listener: FeatureListener): Pro
       faultCount++;
       firstFault ??= description;
       listener.onSkipped(description);
+      if (faultCount % FAULTS_BETWEEN_CHECKS === 0) refuseIfMostlyFaulty();
     }
   });
 
@@ -55,11 +66,7 @@ export async function readFeatures(file: string, listener: FeatureListener): Pro
     throw new UserError(`${file}, line ${line}: ${error.message}.`);
   }
   if (count && !isGeoJson) throw new UserError(`${file} is not GeoJSON: it holds no Feature.`);
-  if (faultCount >= MIN_FAULTS_TO_REFUSE && faultCount > count / 2) {
-    throw new UserError(
-      `${faultCount} of a file's ${count} features are faulty. First: ${firstFault}.`,
-    );
-  }
+  refuseIfMostlyFaulty();
   return count;
 }
 
