@@ -1,3 +1,6 @@
+// Every test runs on a phone far from Amsterdam, so that a use of the phone's own zone shows.
+process.env.TZ = 'America/New_York';
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -24,8 +27,12 @@ const project = (platform, testMatch, ignored = []) => ({
   testPathIgnorePatterns: ['/node_modules/', ...ignored],
   modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android|generated)/'],
   resolver: 'react-native-worklets/jest/resolver',
-  // React Native's export condition leads to .mjs files, which jest does not transform.
   moduleNameMapper: {
+    // Metro takes the source. Worklets are not recognised in the compiled copy that jest would take.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    // React Native's export condition leads to .mjs files, which jest does not transform.
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

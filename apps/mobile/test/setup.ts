@@ -3,6 +3,7 @@ import { fakeLocation } from './fakes/fakeLocation';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakeRelease } from './fakes/fakeRelease';
 import { fakeStorage } from './fakes/fakeStorage';
+import { fakeWidgetHost } from './fakes/fakeWidgetHost';
 
 // Only what a phone or the build supplies is replaced. The app's own code and axios run for real.
 jest.mock('@react-native-async-storage/async-storage', () => ({
@@ -12,6 +13,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 jest.mock('react-native-geolocation-service', () => require('./fakes/fakeLocation').geolocation);
 jest.mock('react-native-permissions', () => require('./fakes/fakeLocation').permissions);
 jest.mock('expo-localization', () => require('./fakes/fakeDevice').localization);
+jest.mock('@bacons/apple-targets', () => require('./fakes/fakeWidgetHost'));
 jest.mock('react-native-maps', () => require('./fakes/fakeAppleMap'));
 jest.mock('@maplibre/maplibre-react-native', () => require('./fakes/fakeMapLibre'));
 jest.mock('react-native-safe-area-context', () => ({
@@ -31,7 +33,5 @@ jest.mock('../src/services/loadDataset', () => ({
 
 fakeNetwork.install();
 
-beforeEach(() => {
-  for (const fake of [fakeDevice, fakeLocation, fakeNetwork, fakeRelease, fakeStorage])
-    fake.reset();
-});
+const FAKES = [fakeDevice, fakeLocation, fakeNetwork, fakeRelease, fakeStorage, fakeWidgetHost];
+beforeEach(() => FAKES.forEach((fake) => fake.reset()));

@@ -2,8 +2,6 @@ import { instantOf } from '@sunny/sun';
 import { act } from '@testing-library/react-native';
 import { fakeDevice } from './fakes/fakeDevice';
 
-export const MINUTE_MS = 60_000;
-
 /** The instant of "2027-06-21 13:00" on Amsterdam's clock. */
 export function amsterdam(time: string): number {
   const [hours = 0, minutes = 0] = time.slice(11).split(':').map(Number);

@@ -1,4 +1,4 @@
-import type { Terrace } from '@sunny/terraces';
+import { AMSTERDAM, type Terrace } from '@sunny/terraces';
 import { makeTerrace } from '@sunny/terraces/testing';
 import { DAM } from './fakes/fakeLocation';
 
@@ -24,7 +24,7 @@ export function terrace(name: string, northM: number, more: Partial<Terrace> = {
 }
 
 export const COURTYARD = terrace('Courtyard', 30, { horizon: skyline(() => 80) });
-/** Loses the sun to a wall in the west: at 13:40 on 21 June. */
+/** Loses the sun to a wall in the west: at 13:45 on 21 June. */
 export const MORNING = terrace('Morning', 60, { horizon: skyline((az) => (az > 180 ? 90 : 0)) });
 export const SQUARE = terrace('Square', 100, { category: 'bar', address: 'Plein 1' });
 export const QUAY = terrace('Quay', 150, { category: 'restaurant' });
@@ -38,3 +38,10 @@ export const DOMPLEIN = terrace('Domplein', 0, {
 });
 
 export const TOWN = [COURTYARD, MORNING, SQUARE, QUAY, EVENING, PARK, DOMPLEIN];
+
+/** The specification's test terrace: walls all round, but lower from 150° to 205°. */
+export const slot = (elevationDeg: number) =>
+  terrace('Slot', 0, {
+    ...AMSTERDAM,
+    horizon: Array.from({ length: 72 }, (_, bin) => (bin >= 30 && bin <= 40 ? elevationDeg : 90)),
+  });

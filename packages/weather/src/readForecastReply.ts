@@ -32,7 +32,7 @@ function startOfHour(text: string, offsetSeconds: number | undefined): number {
 
 /** The service interpolates between model steps, which can overshoot a little. */
 function percentage(value: number | null | undefined): number | null {
-  return value == null ? null : Math.min(100, Math.max(0, Math.round(value)));
+  return typeof value === 'number' ? Math.min(100, Math.max(0, Math.round(value))) : null;
 }
 
 /** Null when the reply is malformed or knows no cloud from now on: it must not replace a cache. */

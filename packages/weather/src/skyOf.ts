@@ -4,7 +4,7 @@ const PARTLY_FROM_PCT = 30;
 const CLOUDY_FROM_PCT = 70;
 
 export function skyOf(cloudCoverPct: number | null | undefined): Sky {
-  if (cloudCoverPct == null) return 'unknown';
+  if (typeof cloudCoverPct !== 'number') return 'unknown';
   if (cloudCoverPct >= CLOUDY_FROM_PCT) return 'cloudy';
   return cloudCoverPct >= PARTLY_FROM_PCT ? 'partly' : 'clear';
 }

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@sunny/sun';
 import { useEffect, type PropsWithChildren } from 'react';
-import { currentMinute, currentTime, MINUTE_MS } from '../services/clock';
+import { currentMinute, currentTime } from '../services/clock';
 import { onResume } from '../services/onResume';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { clockTicked } from '../store/viewSlice';

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sunny/sun';
 import { hourAt } from '@sunny/weather';
 import { DAM } from '../../test/fakes/fakeLocation';
 import { fakeNetwork } from '../../test/fakes/fakeNetwork';
@@ -5,7 +6,7 @@ import { fakeRelease } from '../../test/fakes/fakeRelease';
 import { fakeStorage } from '../../test/fakes/fakeStorage';
 import { forecastReply } from '../../test/fakes/serviceReplies';
 import { renderHookWithState } from '../../test/renderWithState';
-import { MINUTE_MS, pass, resume, settle } from '../../test/time';
+import { pass, resume, settle } from '../../test/time';
 import { useForecast, type ForecastResult } from './useForecast';
 
 const UTRECHT = { lat: 52.0907, lon: 5.1214 };

@@ -1,6 +1,7 @@
+import { MINUTE_MS } from '@sunny/sun';
 import { act } from '@testing-library/react-native';
 import { renderHookWithState } from '../../test/renderWithState';
-import { amsterdam, MINUTE_MS, pass, resume } from '../../test/time';
+import { amsterdam, pass, resume } from '../../test/time';
 import { filtersChanged } from '../store/filtersSlice';
 import {
   dayChosen,

@@ -1,6 +1,4 @@
-import { offsetMinutesAt } from '@sunny/sun';
-
-export const MINUTE_MS = 60_000;
+import { MINUTE_MS, offsetMinutesAt } from '@sunny/sun';
 
 /** The app's only source of the real time, in milliseconds since the epoch. */
 export function currentTime(): number {

@@ -1,11 +1,11 @@
-import type { LatLon } from '@sunny/sun';
+import { MINUTE_MS, type LatLon } from '@sunny/sun';
 import type { LocationService, LocationState, LocationStatus, Reading } from '../types/location';
 import { currentTime } from './clock';
 
 /** The system's own timeout does not fire when its service hangs or a browser's prompt is ignored. */
 const GIVE_UP_AFTER_MS = 15_000;
 /** An older position would list terraces near where the user was. */
-const POSITION_LASTS_MS = 10 * 60_000;
+const POSITION_LASTS_MS = 10 * MINUTE_MS;
 const APPROXIMATE_FROM_M = 500;
 
 interface Options {

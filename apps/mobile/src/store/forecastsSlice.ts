@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Span } from '@sunny/sun';
+import { MINUTE_MS, type Span } from '@sunny/sun';
 import type { Forecast, GridCell } from '@sunny/weather';
-import { MINUTE_MS } from '../services/clock';
 import type { Failure } from '../services/getJson';
 import { storedStateLoaded } from './storageSlice';
 
@@ -33,6 +32,9 @@ function backOff(last: BackOff | null | undefined, atMs: number, failure: Failur
   return { failures: failures + 1, startMs: atMs, endMs: atMs + Math.min(waitMs, longestMs) };
 }
 
+const othersThan = <T>(cell: GridCell, all: Record<GridCell, T>) =>
+  Object.entries(all).filter(([other]) => other !== cell);
+
 /** Adds an entry, and keeps as many of the latest others as the bound allows. */
 function withEntry<T>(
   all: Record<GridCell, T>,
@@ -40,8 +42,7 @@ function withEntry<T>(
   value: T,
   timeOf: (v: T) => number,
 ) {
-  const others = Object.entries(all)
-    .filter(([other]) => other !== cell)
+  const others = othersThan(cell, all)
     .sort(([, a], [, b]) => timeOf(b) - timeOf(a))
     .slice(0, MAX_CELLS - 1);
   return { ...Object.fromEntries(others), [cell]: value };
@@ -59,7 +60,7 @@ export const forecastsSlice = createSlice({
     forecastReceived(state, { payload: { cell, forecast } }: Outcome<{ forecast: Forecast }>) {
       state.pending = state.pending.filter((other) => other !== cell);
       state.byCell = withEntry(state.byCell, cell, forecast, (kept) => kept.fetchedAtMs);
-      delete state.backOffs[cell];
+      state.backOffs = Object.fromEntries(othersThan(cell, state.backOffs));
     },
     forecastFailed(state, { payload }: Outcome<{ atMs: number; failure: Failure }>) {
       const { cell, atMs, failure } = payload;

@@ -6,7 +6,7 @@ import type { AppDispatch, RootState } from './createStore';
 import { forecastFailed, forecastReceived, forecastRequested } from './forecastsSlice';
 
 const isDuring = (span: Span | null | undefined, epochMs: number) =>
-  span != null && span.startMs <= epochMs && epochMs < span.endMs;
+  !!span && span.startMs <= epochMs && epochMs < span.endMs;
 
 /** Fetches a cell's forecast, unless it is fresh, already asked for, or held back. */
 export const refreshForecast =

@@ -1,10 +1,10 @@
-import { addDays, instantOf, wallClock, type DateKey } from '@sunny/sun';
+import { addDays, instantOf, MINUTE_MS, wallClock, type DateKey } from '@sunny/sun';
 import type { Day, TimeChoice } from '../types/view';
 
 export const SLIDER = { firstMinute: 360, lastMinute: 1380, stepMinutes: 15 } as const;
 
 /** After this long in the background, a past time left on the slider would be taken for now. */
-const AWAY_MS = 30 * 60_000;
+const AWAY_MS = 30 * MINUTE_MS;
 
 export function snapToSlider(minuteOfDay: number): number {
   const snapped = Math.round(minuteOfDay / SLIDER.stepMinutes) * SLIDER.stepMinutes;

@@ -1,13 +1,23 @@
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
+import type { Region } from 'react-native-maps';
+
+/** Where the map stands. */
+export const mapLog: { region?: Region } = {};
 
 /** react-native-maps as plain views that keep their props. It moves at once, and then settles. */
-export default function MapView({ ref, ...props }: any) {
+export default function MapView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({
-    animateToRegion: (region: object) => setTimeout(() => props.onRegionChangeComplete?.(region)),
+    animateToRegion(region: Region) {
+      mapLog.region = region;
+      setTimeout(() => props.onRegionChangeComplete?.(region));
+    },
   }));
-  const { onMapReady } = props;
-  useEffect(() => onMapReady?.(), []);
+  const onReady = useEffectEvent(() => {
+    mapLog.region = props.initialRegion;
+    props.onMapReady?.();
+  });
+  useEffect(() => onReady(), []);
   return <View {...props} />;
 }
 
@@ -19,7 +29,7 @@ export const markerLog = {
   reset: () => Object.assign(markerLog, { mounts: 0, renders: [] }),
 };
 
-export function Marker({ ref, ...props }: any) {
+export function Marker({ ref, ...props }) {
   useEffect(() => void markerLog.mounts++, []);
   useEffect(() => void markerLog.renders.push(props.identifier));
   useImperativeHandle(ref, () => ({ showCallout() {}, hideCallout() {} }));

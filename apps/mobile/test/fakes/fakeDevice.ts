@@ -1,8 +1,10 @@
 import { AppState, Linking, Share } from 'react-native';
 
-const listeners = { change: new Set<Function>(), url: new Set<Function>() };
+type Listener = (event: unknown) => void;
 
-function listen(type: string, listener: Function) {
+const listeners = { change: new Set<Listener>(), url: new Set<Listener>() };
+
+function listen(type: string, listener: Listener) {
   const set = listeners[type as keyof typeof listeners];
   set?.add(listener);
   return { remove: () => set?.delete(listener) } as never;

@@ -1,41 +1,43 @@
-import { createContext, use, useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 type Stop = { center: [number, number]; zoom: number };
 
-function viewAt({ center, zoom }: Stop) {
-  const [lon, lat] = center;
-  const half = 140 / 2 ** zoom;
-  return { center, zoom, bounds: [lon - half, lat - half, lon + half, lat + half] };
+/** The app has one map, so its camera and its listener can be kept here. */
+let camera: Stop;
+let onSettled: (event: object) => void;
+
+function view() {
+  const [lon, lat] = camera.center;
+  const half = 140 / 2 ** camera.zoom;
+  return { ...camera, bounds: [lon - half, lat - half, lon + half, lat + half] };
 }
 
-const MapContext = createContext<any>(null);
+function moveTo({ center, zoom }: Stop) {
+  camera = { center, zoom };
+  setTimeout(() => onSettled({ nativeEvent: view() }));
+}
 
 /** MapLibre Native as plain views that keep their props. It moves at once, and then settles. */
-export function Map({ ref, ...props }: any) {
-  const [map] = useState<any>({});
-  map.props = props;
-  useImperativeHandle(ref, () => ({ getViewState: async () => viewAt(map.stop) }));
-  useEffect(() => void map.props.onDidFinishLoadingStyle?.(), [map]);
-  return (
-    <MapContext value={map}>
-      <View {...props} />
-    </MapContext>
-  );
+export function Map({ ref, ...props }) {
+  useImperativeHandle(ref, () => ({ getViewState: async () => view() }));
+  useEffect(() => {
+    onSettled = props.onRegionDidChange;
+  });
+  const onLoaded = useEffectEvent(() => props.onDidFinishLoadingStyle?.());
+  useEffect(() => void onLoaded(), []);
+  return <View {...props} />;
 }
 
-export function Camera({ ref, initialViewState }: any) {
-  const map = use(MapContext);
-  map.stop ??= initialViewState;
-  function moveTo(stop: Stop) {
-    map.stop = stop;
-    setTimeout(() => map.props.onRegionDidChange?.({ nativeEvent: viewAt(stop) }));
-  }
+export function Camera({ ref, initialViewState }) {
+  useEffect(() => {
+    camera = initialViewState;
+  }, [initialViewState]);
   useImperativeHandle(ref, () => ({ flyTo: moveTo, easeTo: moveTo, jumpTo: moveTo }));
   return null;
 }
 
-export const GeoJSONSource = (props: any) => <View testID={`source-${props.id}`} {...props} />;
+export const GeoJSONSource = (props) => <View testID={`source-${props.id}`} {...props} />;
 export const Layer = () => null;
-export const Marker = (props: any) => <View testID="marker" {...props} />;
+export const Marker = (props) => <View testID="marker" {...props} />;
 export const ViewAnnotation = Marker;

@@ -1,4 +1,5 @@
-import { packDataset, type Terrace } from '@sunny/terraces';
+import type { Terrace } from '@sunny/terraces';
+import { makePacked } from '@sunny/terraces/testing';
 
 const CONFIG = {
   forecastUrl: 'https://forecast.test/v1/forecast' as string | null,
@@ -16,7 +17,7 @@ export const fakeRelease = {
 
   bundle(terraces: Terrace[]) {
     const sources = [{ name: 'OpenStreetMap', credit: '© OpenStreetMap contributors' }];
-    const packed = packDataset({ version: '2027.06.01', builtAt: '2027-06-01', sources, terraces });
+    const packed = makePacked(terraces, { version: '2027.06.01', builtAt: '2027-06-01', sources });
     this.loadDataset = async () => JSON.parse(JSON.stringify(packed));
   },
 

@@ -1,11 +1,13 @@
 import type { StorageProblem } from '../../types/storage';
 import type { AppStore, RootState } from '../createStore';
 import { storageProblemFound, storageProblemSolved, storedStateLoaded } from '../storageSlice';
-import type { Records } from './recordFormats';
+import type { RecordKind, Records } from './recordFormats';
 import { readRecords, removeRecord, writeRecord } from './recordStorage';
 import { toRecords, toStoredState } from './recordsOfState';
 
 const WORST_FIRST: StorageProblem[] = ['loadFailed', 'setAside', 'newerVersion'];
+/** The app finds the other kinds again by itself, so failing to save one is no news. */
+const USERS_OWN: RecordKind[] = ['favourite', 'distanceUnit', 'language'];
 
 const recordsOf = ({ favourites, settings, forecasts }: RootState) =>
   toRecords({ favourites: favourites.items, settings, forecasts: forecasts.byCell });
@@ -72,13 +74,12 @@ export function createSync(store: AppStore) {
       );
     }
 
-    // A forecast is fetched again, so its loss is no news.
-    const losses = [...failures].filter(([, { kind }]) => kind !== 'forecast');
+    const losses = [...failures].filter(([, { kind }]) => USERS_OWN.includes(kind));
     const isNews = losses.some(([key]) => !lastFailures.has(key));
     if (isNews) store.dispatch(storageProblemFound('saveFailed'));
     if (losses.length === 0) store.dispatch(storageProblemSolved('saveFailed'));
     lastFailures = failures;
-    return losses.length === 0;
+    return failures.size === 0;
   }
 
   return { load, save };

@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+import { Circle } from 'react-native-svg';
+import { fakeDevice } from './fakes/fakeDevice';
+import { fakeNetwork } from './fakes/fakeNetwork';
+import { fakeRelease } from './fakes/fakeRelease';
+import { forecastReply } from './fakes/serviceReplies';
+import { chosenTime, detailState } from './onScreen';
+import { renderApp } from './renderApp';
+import { COURTYARD, DOMPLEIN, MORNING, skyline, terrace, TOWN } from './town';
+import { dragSliderTo, tap } from './user';
+
+const DECORATION = { includeHiddenElements: true };
+
+async function openDetail(shown, at = '2027-06-21 13:00', terraces = [shown]) {
+  fakeDevice.initialLink = `sunnyterraces://open?terrace=${shown.id}`;
+  await renderApp({ at, terraces });
+}
+
+test('lists every interval, and follows the time chosen there', async () => {
+  const tower = skyline((azimuth) => (azimuth > 150 && azimuth < 205 ? 90 : 0));
+  await openDetail(terrace('Tower', 10, { horizon: tower }));
+  expect(screen.getAllByText(/^Sun \d\d:\d\d–\d\d:\d\d \(/)).toHaveLength(2);
+  expect(detailState()).toBe('In the shade');
+  expect(screen.getByText(/Sun from 14:[3-4]\d$/)).toBeVisible();
+  await dragSliderTo('17:00');
+  expect(detailState()).toBe('In the sun until 22:05');
+  await tap('Now');
+  expect(chosenTime()).toBe('13:00');
+});
+
+test('says when there is no more sun today', async () => {
+  await openDetail(MORNING, '2027-06-21 16:00');
+  expect(screen.getByText(/No more sun today/)).toBeVisible();
+});
+
+describe('opening hours', () => {
+  test('warn of closing before the sun leaves, and are drawn under the strip', async () => {
+    await openDetail(terrace('Lunch', 10, { hours: [[9 * 60, 17 * 60]] }));
+    expect(screen.getByText('Closes at 17:00, before the sun leaves')).toBeVisible();
+    expect(screen.getAllByTestId('strip-closed', DECORATION)).toHaveLength(2);
+    await dragSliderTo('17:00');
+    expect(screen.getByText('Closed at this time')).toBeVisible();
+  });
+
+  test.each([
+    ['Saturday', '2027-06-26 01:00', 'Open until 02:00'],
+    ['Friday', '2027-06-25 01:00', 'Closed at this time'],
+  ])('from Friday 16:00 to 02:00, on %s at 01:00', async (_, at, text) => {
+    const friday = 4 * 24 * 60;
+    await openDetail(terrace('Late', 10, { hours: [[friday + 16 * 60, friday + 26 * 60]] }), at);
+    expect(screen.getByText(text)).toBeVisible();
+  });
+
+  test('from a permit never say "open"', async () => {
+    await openDetail(terrace('Permit', 10, { permitHours: [[7 * 60, 23 * 60]] }));
+    expect(screen.getByText('Opening hours unknown')).toBeVisible();
+  });
+});
+
+test('follow the sun names the nearest terraces that are sunny when this one ends', async () => {
+  await openDetail(MORNING, '2027-06-21 13:00', TOWN);
+  expect(screen.getByText(/^In the sun at 13:45/)).toBeVisible();
+  const suggestions = screen.getAllByRole('button', { name: /min walk/ });
+  expect(suggestions).toHaveLength(3);
+  expect(suggestions[0]).toHaveTextContent(/^Square1 min walk · sun until 22:05$/);
+  await tap('Square');
+  expect(screen.getByRole('heading', { name: 'Square' })).toBeVisible();
+  await tap('Back');
+  expect(screen.getByRole('heading', { name: 'Morning' })).toBeVisible();
+});
+
+test('the view shows where the sun stands against the skyline, and how sure we are', async () => {
+  await openDetail({ ...COURTYARD, position: 'estimated', heights: 'estimated' });
+  const sunX = () => screen.getByLabelText(/skyline there/).findByType(Circle).props.cx;
+  const atOne = sunX();
+  await dragSliderTo('17:00');
+  expect(sunX()).toBeGreaterThan(atOne);
+  expect(screen.getByLabelText(/skyline there/)).toHaveAccessibleName(
+    'The sun is in the west, 43° high. The skyline there is 80° high',
+  );
+  expect(screen.getByText('Position estimated. Building heights estimated.')).toBeVisible();
+  await tap('Back');
+  expect(screen.getByLabelText('The sun is in the west, 43° high')).toBeVisible();
+});
+
+test("the weather is the terrace's own, with its best hours", async () => {
+  fakeNetwork.forecast = (query) => ({
+    body: forecastReply((hour) => (query.get('latitude') === '52.1' && hour >= 15 ? 0 : 100)),
+  });
+  await openDetail(DOMPLEIN, '2027-06-21 16:00');
+  expect(screen.getByText(/19°, mostly clear · wind 12 km\/h · 5% rain/)).toBeVisible();
+  expect(screen.getByText(/^Best hours 15:00–22:0\d/)).toBeVisible();
+  expect(screen.getAllByTestId('strip-cloud')).toHaveLength(15);
+});
+
+test("Café 't Smalle & Zn #2 (achter) stays whole in directions, share text and links", async () => {
+  const name = "Café 't Smalle & Zn #2 (achter)";
+  const nameIn = (link: string) => new URLSearchParams(link.split('?')[1]).get('q');
+  fakeRelease.config.publicUrl = null;
+  await openDetail(terrace(name, 10));
+  await tap('Directions');
+  await tap('Share');
+  const [text, link] = fakeDevice.sharedMessages[0].split('\n');
+  expect(text).toBe(`${name}, sun 05:25–22:05 today`);
+  expect([nameIn(link), nameIn(fakeDevice.openedLinks[0])]).toEqual([name, name]);
+});
+
+test('offers the website, and a correction on OpenStreetMap at that place', async () => {
+  await openDetail({ ...DOMPLEIN, website: 'https://domplein.test/' });
+  await tap('Website');
+  await tap('Correct this place on OpenStreetMap');
+  expect(fakeDevice.openedLinks).toEqual([
+    'https://domplein.test/',
+    'https://www.openstreetmap.org/note/new#map=19/52.0907/5.1214',
+  ]);
+});

@@ -1,0 +1,40 @@
+import { render, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
+import * as skyView from '../src/pages/Terrace/skyView';
+import { fakeDevice } from './fakes/fakeDevice';
+import { fakeRelease } from './fakes/fakeRelease';
+import { pins } from './onScreen';
+import { prepare } from './prepare';
+import { renderApp } from './renderApp';
+import { settle } from './time';
+import { TOWN } from './town';
+import { tap } from './user';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a render error shows a way back, which does not lead to the link that caused it', async () => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(skyView, 'skylinePoints').mockImplementation(() => {
+    throw new Error('Cannot draw');
+  });
+  fakeDevice.initialLink = 'sunnyterraces://open?terrace=square';
+  await renderApp();
+  expect(screen.getByText('Something went wrong')).toBeVisible();
+  await tap('Back to the map');
+  expect(pins().square).toBe('yellow');
+});
+
+test.each([
+  ['cannot be read', () => Promise.reject(new Error('No network')), /No network/],
+  ['is not one', async () => ({ terraces: [] }), /not a .*dataset/i],
+])('a dataset that %s gives the cause, and Retry', async (_, loadDataset, cause) => {
+  prepare();
+  fakeRelease.loadDataset = loadDataset;
+  render(<App />);
+  await settle();
+  expect(screen.getByText(cause)).toBeVisible();
+  fakeRelease.bundle(TOWN);
+  await tap('Retry');
+  expect(pins().square).toBe('yellow');
+});

@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+import { fakeStorage } from './fakes/fakeStorage';
+import { rowNames, rows } from './onScreen';
+import { renderApp, restartApp } from './renderApp';
+import { pass, resume, settle } from './time';
+import { QUAY, SQUARE } from './town';
+import { dragSliderTo, tap, tapPin } from './user';
+
+async function star(...names: string[]) {
+  for (const name of names) {
+    await tapPin(name);
+    await tap('Add to favourites');
+    await tap('Back');
+  }
+}
+
+async function favouritesAfterRestart(start?) {
+  await restartApp(start);
+  await tap('Favourites');
+  return rowNames();
+}
+
+test('show the running interval, else the next, by the real time', async () => {
+  await renderApp({ at: '2027-06-21 13:00' });
+  await star('Evening', 'Morning');
+  await dragSliderTo('23:00');
+  await tap('Favourites');
+  expect(rows().map((texts) => texts.slice(-2))).toEqual([
+    ['In the sun', 'Sun 05:25–13:45'],
+    ['In the shade', 'Sun 13:45–22:05'],
+  ]);
+  await resume('2027-06-21 14:00');
+  expect(rows()[0].slice(-2)).toEqual(['In the shade', 'Tomorrow: sun 05:25–13:45']);
+});
+
+test('can be removed without a swipe, and that can be undone', async () => {
+  await renderApp();
+  await star('Square', 'Quay');
+  await tap('Favourites');
+  await tap('Remove Square');
+  expect(rowNames()).toEqual(['Quay']);
+  await tap('Undo');
+  expect(await favouritesAfterRestart()).toEqual(['Quay', 'Square']);
+});
+
+describe('after a dataset update', () => {
+  test('one with a new id is found again, and its star still works', async () => {
+    await renderApp();
+    await star('Square');
+    const terraces = [{ ...SQUARE, id: 'n7', lat: 52.37414 }];
+    expect(await favouritesAfterRestart({ terraces })).toEqual(['Square']);
+    await tap('Square');
+    await tap('Remove from favourites');
+    expect(await favouritesAfterRestart({ terraces })).toEqual([]);
+  });
+
+  test('one that is gone is no longer listed, and can be removed', async () => {
+    await renderApp();
+    await star('Square');
+    await favouritesAfterRestart({ terraces: [QUAY] });
+    expect(screen.getByText('No longer listed')).toBeVisible();
+    await tap('Remove Square');
+    expect(await favouritesAfterRestart()).toEqual([]);
+  });
+});
+
+describe('storage that is', () => {
+  test('slow loses neither an early star nor the stored ones', async () => {
+    await renderApp();
+    await star('Square');
+    const release = fakeStorage.hold();
+    await restartApp({ at: '2027-06-21 13:30' });
+    await star('Quay');
+    release();
+    await settle();
+    expect(await favouritesAfterRestart()).toEqual(['Quay', 'Square']);
+  });
+
+  test('full says so, and catches up when there is room', async () => {
+    await renderApp();
+    fakeStorage.fault = 'full';
+    await star('Square');
+    expect(screen.getByText(/could not be saved/)).toBeVisible();
+    fakeStorage.fault = undefined;
+    await pass(30_000);
+    expect(screen.queryByText(/could not be saved/)).toBeNull();
+    expect(await favouritesAfterRestart()).toEqual(['Square']);
+  });
+
+  test('failing says so, leaves the app working, and loses nothing', async () => {
+    await renderApp();
+    await star('Square');
+    fakeStorage.fault = 'broken';
+    await restartApp();
+    expect(screen.getByText(/could not be read/)).toBeVisible();
+    await tap('Sunny near me');
+    expect(rows()).toHaveLength(3);
+    fakeStorage.fault = undefined;
+    expect(await favouritesAfterRestart()).toEqual(['Square']);
+  });
+
+  test.each([
+    ['corrupt', 'sunny-terraces/favourite/v1/park', /has been set aside/],
+    ['from a newer version', 'sunny-terraces/favourite/v2/park', /newer version/],
+  ])('%s in part says so, and shows the rest', async (_, key, notice) => {
+    await renderApp();
+    await star('Square');
+    fakeStorage.items.set(key, '{"terraceId":"pa');
+    expect(await favouritesAfterRestart()).toEqual(['Square']);
+    expect(screen.getByText(notice)).toBeVisible();
+    await tap('Dismiss');
+    expect(screen.queryByText(notice)).toBeNull();
+  });
+
+  test('cut off in the middle of a write keeps all that was there', async () => {
+    await renderApp();
+    await star('Square');
+    fakeStorage.writesLeft = 0;
+    await star('Quay');
+    fakeStorage.writesLeft = Infinity;
+    expect(await favouritesAfterRestart()).toEqual(['Square']);
+  });
+});

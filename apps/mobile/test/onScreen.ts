@@ -1,0 +1,38 @@
+import { screen, within } from '@testing-library/react-native';
+import { lightColors } from '../src/theme/tokens';
+import { mapLog } from './fakes/fakeAppleMap';
+
+type Element = ReturnType<typeof screen.getByText>;
+
+/** Every piece of text in an element, in order. */
+export const textsIn = (element: Element): string[] =>
+  within(element)
+    .queryAllByText(/./)
+    .map((text) => [text.props.children].flat().join(''));
+
+/** The texts of each row in the list on top. */
+export const rows = () => screen.queryAllByTestId('terrace-row').map(textsIn);
+
+export const rowNames = () => rows().map(([name]) => name);
+
+/** The first line of the detail page's card: "In the sun until 21:00". */
+export const detailState = () => textsIn(screen.getByTestId('terrace-state'))[0];
+
+export const chosenTime = () => screen.getByTestId('chosen-time').props.children;
+
+const { sun, shade, night } = lightColors;
+const COLOUR_NAMES = { [sun]: 'yellow', [shade]: 'grey', [night]: 'dimmed' };
+
+/** The colour of each pin on Apple's map, by its terrace's id. */
+export const pins = (): Record<string, string> =>
+  Object.fromEntries(
+    screen
+      .queryAllByTestId('marker')
+      .filter(({ props }) => props.pinColor && props.identifier)
+      .map(({ props }) => [props.identifier, COLOUR_NAMES[props.pinColor]]),
+  );
+
+export const isChecked = (name: string | RegExp) =>
+  screen.queryByRole(/radio|checkbox/, { name, checked: true }) !== null;
+
+export const mapCentre = () => ({ lat: mapLog.region?.latitude, lon: mapLog.region?.longitude });

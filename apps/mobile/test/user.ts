@@ -1,0 +1,37 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fakeDevice } from './fakes/fakeDevice';
+import { pass, settle } from './time';
+
+// Like a user, these reach only the page on top: the ones under it are hidden from accessibility.
+
+export async function tap(name: string | RegExp) {
+  fireEvent.press(screen.queryByLabelText(name) ?? screen.getByText(name));
+  await settle();
+}
+
+export const tapPin = (name: string) => tap(new RegExp(`^${name}, `));
+
+export async function dragSliderTo(time: string) {
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  fireEvent(screen.getByLabelText('Time of day'), 'valueChange', hours * 60 + minutes);
+  await settle();
+}
+
+/** Types in the search field, and waits out the pause before the geocoder is asked. */
+export async function search(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Search'), text);
+  await pass(500);
+  await settle();
+}
+
+export async function openLink(url: string) {
+  await act(async () => fakeDevice.sendLink(url));
+  await settle();
+}
+
+/** Drags the first favourite to the left, and lets it spring open. */
+export async function swipeAway() {
+  const [row] = screen.getAllByTestId('swipe-to-remove');
+  fireEvent(row, 'swipeableOpen', 'left');
+  await pass(2000);
+}

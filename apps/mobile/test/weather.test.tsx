@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { fakeNetwork } from './fakes/fakeNetwork';
+import { forecastReply } from './fakes/serviceReplies';
+import { pins } from './onScreen';
+import { renderApp } from './renderApp';
+import { pass, resume } from './time';
+import { dragSliderTo, tap, tapPin } from './user';
+
+const hasBadge = () => screen.queryByTestId('cloud-badge') !== null;
+
+test('each cloud cover has its words, 70% has the badge, and no pin changes colour', async () => {
+  const hours = [
+    [null, /^Cloud forecast unavailable/],
+    [-1, /mostly clear/],
+    [29, /mostly clear/],
+    [30, /partly cloudy/],
+    [69, /partly cloudy/],
+    [70, /°, likely cloudy/],
+    [102, /°, likely cloudy/],
+  ] as const;
+  fakeNetwork.forecast = () => ({ body: forecastReply((hour) => hours[hour - 10]?.[0] ?? null) });
+  await renderApp({ at: '2027-06-21 09:00' });
+  for (const [index, [cover, words]] of hours.entries()) {
+    await dragSliderTo(`${10 + index}:00`);
+    expect(screen.getByText(words)).toBeVisible();
+    expect([hasBadge(), pins().square]).toEqual([cover >= 70, 'yellow']);
+  }
+  expect(fakeNetwork.requests).toHaveLength(1);
+});
+
+test('a label of 17:00 in winter time is shown at 18:00 in summer time', async () => {
+  fakeNetwork.forecast = () => ({ body: forecastReply((hour) => (hour === 24 + 17 ? 100 : 0)) });
+  await renderApp({ at: '2027-03-27 12:00' });
+  await tap('Tomorrow');
+  await dragSliderTo('17:00');
+  expect(hasBadge()).toBe(false);
+  await dragSliderTo('18:00');
+  expect(hasBadge()).toBe(true);
+});
+
+test('status 200 with cut-off JSON leaves the forecast, dated with its day', async () => {
+  await renderApp({ at: '2027-06-21 20:15' });
+  fakeNetwork.forecast = () => ({ body: JSON.stringify(forecastReply(() => 100)).slice(0, 1500) });
+  await resume('2027-06-22 09:00');
+  expect(screen.getByText(/mostly clear/)).toBeVisible();
+  expect(screen.getByText(/as of 20:15, .*21 Jun.*could not be refreshed/)).toBeVisible();
+});
+
+test('with no forecast after 8 s, the cloud layer is hidden and a note says so', async () => {
+  fakeNetwork.forecast = () => ({ body: forecastReply(() => 100), delayMs: 9000 });
+  await renderApp();
+  await pass(10_000);
+  expect(screen.getByText('Cloud forecast unavailable')).toBeVisible();
+  await tapPin('Square');
+  expect(screen.getByText('Cloud forecast unavailable')).toBeVisible();
+  expect(screen.queryAllByTestId('strip-cloud')).toEqual([]);
+});
