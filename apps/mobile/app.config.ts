@@ -94,6 +94,7 @@ export default {
     './plugins/withAndroidWidget',
     './plugins/withGeoQuery',
     ['./plugins/withoutBackups', { appGroup }],
+    ['./plugins/withFixedBundleId', { bundleId }],
     './plugins/withReleaseCheck',
     './plugins/withWidgetFiles',
     '@bacons/apple-targets',

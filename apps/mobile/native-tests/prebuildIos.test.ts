@@ -99,6 +99,15 @@ describe('the app', () => {
     },
   );
 
+  it('is told the same App Group when Xcode builds it without the settings', async () => {
+    const scripts = '../../node_modules/expo-constants/scripts';
+    await app.run(`${scripts}/with-node.sh`, [`${scripts}/getAppConfig.js`, '.', 'generated'], {
+      env: { PODS_ROOT: app.path('ios/SunnyTerraces'), SUNNY_BUNDLE_ID: '' },
+    });
+    const { extra } = JSON.parse(app.read('generated/app.config'));
+    expect(extra.appGroup).toBe('group.nl.example.terraces');
+  });
+
   it('keeps the App Group out of backups', () => {
     expect(app.read('ios/SunnyTerraces/AppDelegate.swift')).toMatch(
       /GroupIdentifier: "group\.nl\.example\.terraces"[^}]*isExcludedFromBackup = true/,
