@@ -49,7 +49,8 @@ export function LocationProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     if (!isLoaded) return;
     locator.refresh();
-    return onResume(locator.refresh);
+    const stops = [onResume(locator.refresh), location.onPermissionChanged?.(locator.refresh)];
+    return () => stops.forEach((stop) => stop?.());
   }, [locator, isLoaded]);
 
   const value = useMemo(

@@ -17,6 +17,8 @@ export interface LocationService {
   requestPermission(): Promise<LocationPermission>;
   /** With `mayPrompt`, Android may offer to switch location on. */
   read(options: { mayPrompt: boolean }): Promise<Reading>;
+  /** Calls back when the permission changes while the app is in front. Returns the way to stop. */
+  onPermissionChanged?(listener: () => void): () => void;
   /** Null on the web, where a page cannot open the browser's settings. */
   openSettings: (() => void) | null;
 }
