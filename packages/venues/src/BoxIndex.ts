@@ -1,13 +1,13 @@
 import type { LatLon } from '@sunny/sun';
+import { boxAround, type Bbox } from '@sunny/terraces';
 import Flatbush from 'flatbush';
-import { boxAround, type Box } from './geometry';
 
 /** Finds items by their bounding boxes, and gives them in the order in which they were given. */
 export class BoxIndex<Item> {
   readonly #items: readonly Item[];
   readonly #tree?: Flatbush;
 
-  constructor(items: readonly Item[], boxOf: (item: Item) => Box) {
+  constructor(items: readonly Item[], boxOf: (item: Item) => Bbox) {
     this.#items = items;
     if (!items.length) return;
     this.#tree = new Flatbush(items.length);

@@ -1,9 +1,8 @@
 import { LocalFrame } from '@sunny/skyline';
 import type { LatLon } from '@sunny/sun';
+import type { Bbox } from '@sunny/terraces';
 import type { Geometry, Position } from 'geojson';
 import pointInPolygon from 'point-in-polygon-hao';
-
-export type Box = [west: number, south: number, east: number, north: number];
 
 export function polygonsOf(geometry: Geometry | null | undefined): Position[][][] {
   if (geometry?.type === 'Polygon') return [geometry.coordinates];
@@ -28,8 +27,8 @@ function pathsOf(geometry: Geometry): Position[][] {
 
 export const cornersOf = (geometry: Geometry): Position[] => pathsOf(geometry).flat();
 
-export function boxOf(geometry: Geometry): Box {
-  const box: Box = [Infinity, Infinity, -Infinity, -Infinity];
+export function boxOf(geometry: Geometry): Bbox {
+  const box: [number, number, number, number] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const [lon = 0, lat = 0] of cornersOf(geometry)) {
     box[0] = Math.min(box[0], lon);
     box[1] = Math.min(box[1], lat);
@@ -37,12 +36,6 @@ export function boxOf(geometry: Geometry): Box {
     box[3] = Math.max(box[3], lat);
   }
   return box;
-}
-
-export function boxAround(place: LatLon, radiusM: number): Box {
-  const frame = new LocalFrame(place);
-  const [low, high] = [frame.placeAt(-radiusM, -radiusM), frame.placeAt(radiusM, radiusM)];
-  return [low.lon, low.lat, high.lon, high.lat];
 }
 
 /** The middle of the bounding box, as Overpass gives it. */

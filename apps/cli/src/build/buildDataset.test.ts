@@ -1,3 +1,4 @@
+import { boxHolds } from '@sunny/terraces';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { buildFrom } from '../../test/buildFrom';
@@ -66,6 +67,12 @@ it('carries a merged venue’s details into the dataset and the report', async (
   ]);
   expect(terraces[0].permitHours).toHaveLength(7);
   expect(text).toMatch(/1 {2}were merged.*\n.*"Café Zon"/);
+});
+
+it('covers someone who stands beyond the outermost terrace', async () => {
+  const { bbox } = (await buildFrom(STREET)).info;
+  expect(boxHolds(bbox, FRAME.placeAt(-2900, 0))).toBe(true);
+  expect(boxHolds(bbox, FRAME.placeAt(0, 3200))).toBe(false);
 });
 
 it('gives the same terraces and version for tags as people type them', async () => {

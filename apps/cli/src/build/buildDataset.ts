@@ -9,6 +9,7 @@ import { UserError } from '../UserError';
 import type { BuildReport } from './BuildReport';
 import { buildTerraces, type BuildOptions } from './buildTerraces';
 import { checkOutput } from './checkOutput';
+import { coveredBox } from './coveredBox';
 import { formatDropped, formatSkipped } from './formatReport';
 
 interface DatasetOptions extends BuildOptions {
@@ -38,7 +39,8 @@ export async function buildDataset(options: DatasetOptions): Promise<BuildReport
   }
 
   progress.step('Writing the dataset');
-  await writeDataset(out, packContent({ terraces: outcome.terraces, sources: credits }));
+  const { terraces } = outcome;
+  await writeDataset(out, packContent({ terraces, sources: credits, bbox: coveredBox(terraces) }));
   const sizeBytes = (await stat(out)).size;
   progress.done();
   const read = {

@@ -1,7 +1,7 @@
-/** Of text, so after gunzip. The buildings of the whole country in one file are about half of it. */
+/** Of text, so after gunzip. The buildings of the whole country in one file are about a quarter of it. */
 export const MAX_FILE_BYTES = 8e9;
 
-/** The largest real features, lakes and municipalities, are a megabyte or two. */
+/** The largest features are lakes and municipalities, at most a megabyte or two in full detail. */
 export const MAX_FEATURE_CHARS = 16e6;
 
 /** A MultiPolygon in a FeatureCollection nests 8 deep. */
@@ -10,5 +10,5 @@ export const MAX_NESTING = 64;
 /** Venues and permits are held in memory, unlike buildings. The country has about 40,000. */
 export const MAX_VENUE_FEATURES = 300_000;
 
-/** In about 100 by 100 m, where merging compares each with all. The busiest real spot has under 100. */
+/** In about 100 by 100 m, where merging compares each with all. The busiest real spot has about 40. */
 export const MAX_VENUES_IN_ONE_SPOT = 1000;
