@@ -22,6 +22,12 @@ export function walkingMinutes(distanceM: number): number {
 /** The length of a degree of longitude, as a share of a degree of latitude. */
 export const lonScaleAt = (lat: number) => Math.cos((lat * Math.PI) / 180);
 
+/** On a flat map. Within a few kilometres it falls just short of the haversine, and is far cheaper. */
+export function flatDistance(a: LatLon, b: LatLon): number {
+  const eastDeg = (a.lon - b.lon) * lonScaleAt((a.lat + b.lat) / 2);
+  return METRES_PER_DEG * Math.sqrt((a.lat - b.lat) ** 2 + eastDeg ** 2);
+}
+
 /** A box that holds every place within the radius. It does not wrap at 180°. */
 export function boxAround({ lat, lon }: LatLon, radiusM: number): Bbox {
   const latReach = radiusM / METRES_PER_DEG;

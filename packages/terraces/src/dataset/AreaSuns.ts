@@ -1,28 +1,23 @@
-import { sunOverArea, type AreaSun } from '@sunny/sun';
+import { SAMPLE_MS, sunOverArea, type AreaSun } from '@sunny/sun';
 import { CELLS_PER_DEG } from '../format/grid';
+import { MAX_TERRACES } from '../limits';
 import type { Cell } from './Cell';
 
-/** About 3 MB: two hours over the whole country, or months over one town. */
+/** About 3 MB: three hours over the whole country, or weeks over one town. */
 const MAX_KEPT = 20_000;
 
 /** One sun position for each cell and sample, kept because "until" asks for the same ones often. */
 export class AreaSuns {
-  private readonly bySample = new Map<number, Map<Cell, AreaSun>>();
-  private kept = 0;
+  private readonly known = new Map<number, AreaSun>();
 
   over(cell: Cell, sampleMs: number): AreaSun {
-    let byCell = this.bySample.get(sampleMs);
-    const known = byCell?.get(cell);
-    if (known) return known;
-
-    const { x, y } = cell.packed;
-    const centre = { lat: (y + 0.5) / CELLS_PER_DEG, lon: (x + 0.5) / CELLS_PER_DEG };
-    const sun = sunOverArea(sampleMs, centre, 0.5 / CELLS_PER_DEG);
-    if (!byCell) this.bySample.set(sampleMs, (byCell = new Map<Cell, AreaSun>()));
-    byCell.set(cell, sun);
-    if (++this.kept > MAX_KEPT) {
-      this.bySample.clear();
-      this.kept = 0;
+    const key = (sampleMs / SAMPLE_MS) * MAX_TERRACES + cell.firstRow;
+    let sun = this.known.get(key);
+    if (!sun) {
+      const { x, y } = cell.packed;
+      const centre = { lat: (y + 0.5) / CELLS_PER_DEG, lon: (x + 0.5) / CELLS_PER_DEG };
+      if (this.known.size >= MAX_KEPT) this.known.clear();
+      this.known.set(key, (sun = sunOverArea(sampleMs, centre, 0.5 / CELLS_PER_DEG)));
     }
     return sun;
   }

@@ -64,8 +64,8 @@ export class Cell {
       details: this.lines('details').at(index),
     });
     const { category, municipality, ...traits } = this.traitsOf(index);
-    const horizon: number[] = [];
-    for (let bin = 0; bin < HORIZON_BINS; bin++) horizon.push(readBinDeg(records, index, bin));
+    const horizon = new Array<number>(HORIZON_BINS);
+    for (let bin = 0; bin < HORIZON_BINS; bin++) horizon[bin] = readBinDeg(records, index, bin);
     const [lat, lon] = [this.latOf(index), this.lonOf(index)];
     const known = withoutUndefined({ ...contact, ...traits });
     return { id, name, category, lat, lon, municipality, horizon, ...known };

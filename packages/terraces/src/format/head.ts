@@ -1,4 +1,5 @@
 import { damaged, DatasetError } from '../DatasetError';
+import { MAX_TERRACES } from '../limits';
 import type { DatasetInfo, DataSource } from '../model';
 import { FORMAT_NAME, FORMAT_VERSION, type PackedHead } from './PackedDataset';
 import { withoutUndefined } from './withoutUndefined';
@@ -22,7 +23,7 @@ const isSource = (value: unknown) =>
 const INFO_CHECKS: Record<keyof DatasetInfo, (value: unknown) => boolean> = {
   version: isText,
   builtAt: (value) => isText(value) && /^\d{4}-/.test(value) && !Number.isNaN(Date.parse(value)),
-  terraceCount: Number.isInteger,
+  terraceCount: (value) => Number.isInteger(value) && Number(value) <= MAX_TERRACES,
   bbox: (value) => isNumbers(value, 4),
   sources: (value) => isListOf(value, isSource),
   demo: (value) =>

@@ -3,7 +3,7 @@ import type { SunState } from '@sunny/sun';
 import type { Dataset } from '../dataset/Dataset';
 import { fillStatesInCell, stateInCell } from '../dataset/statesInCell';
 import { openStateOfWeek } from '../hours';
-import { wantedState, type FilterName, type Filters } from './filters';
+import type { FilterName, Filters } from './filters';
 
 const FILTER_NAMES: readonly FilterName[] = [
   'minStayMinutes',
@@ -30,10 +30,9 @@ export class Moment {
     return stateInCell(cell, row - cell.firstRow, this.dataset.suns.over(cell, this.sampleMs));
   }
 
-  /** Several times as fast as `stateOf` for each, when the rows are in order. */
-  statesOf(rows: readonly number[]): SunState[] {
+  /** Several times as fast as `stateOf` for each, when the rows are in order. Fills `states`. */
+  statesOf(rows: readonly number[], states = new Array<SunState>(rows.length)): SunState[] {
     const { dataset, sampleMs } = this;
-    const states = new Array<SunState>(rows.length);
     for (let at = 0; at < rows.length;) {
       const cell = dataset.cellOf(rows[at]!);
       at = fillStatesInCell(cell, dataset.suns.over(cell, sampleMs), rows, states, at);
@@ -85,10 +84,9 @@ export class Moment {
     );
   }
 
-  /** The rows that have the sun or the shade that is wanted, whatever the other filters say. */
-  rowsInWantedState(rows: readonly number[], filters: Filters): number[] {
-    const wanted = wantedState(filters);
-    const states = this.statesOf(rows);
+  /** `room` is an array as long as `rows` to work in, for a caller that must leave no garbage. */
+  rowsInState(rows: readonly number[], wanted: SunState, room?: SunState[]): number[] {
+    const states = this.statesOf(rows, room);
     const found: number[] = [];
     for (let at = states.indexOf(wanted); at >= 0; at = states.indexOf(wanted, at + 1)) {
       found.push(rows[at]!);

@@ -2,11 +2,11 @@ import { isSunUp, type LatLon } from '@sunny/sun';
 import type { Dataset } from '../dataset/Dataset';
 import { AMSTERDAM } from '../distance';
 import type { Bbox } from '../model';
-import type { Filters } from './filters';
+import { wantedState, type Filters } from './filters';
 import { filtersToBlame } from './filtersToBlame';
 import type { ListResult } from './ListResult';
 import { Moment } from './Moment';
-import { bestMatches, candidateOf } from './ranking';
+import { bestOf, candidateOf, matchOf } from './ranking';
 
 interface ViewQuery {
   readonly bounds: Bbox;
@@ -26,7 +26,7 @@ export function listInView(dataset: Dataset, query: ViewQuery): ListResult & { t
   if (rows.length === 0)
     return { state: isSunUp(AMSTERDAM, atMs) ? 'noData' : 'sunDown', total: 0 };
 
-  const wanted = moment.rowsInWantedState(rows, filters);
+  const wanted = moment.rowsInState(rows, wantedState(filters));
   const candidates = wanted
     .filter((row) => moment.passesAll(row, filters))
     .map((row) => {
@@ -34,7 +34,8 @@ export function listInView(dataset: Dataset, query: ViewQuery): ListResult & { t
       return sort === 'longest' ? { ...candidate, untilMs: moment.untilOf(row) } : candidate;
     });
   const total = candidates.length;
-  if (total > 0) return { state: 'ok', matches: bestMatches(moment, candidates, limit), total };
+  const matches = bestOf(dataset, candidates, limit).map((best) => matchOf(moment, best));
+  if (total > 0) return { state: 'ok', matches, total };
   if (rows.every((row) => moment.stateOf(row) === 'night')) return { state: 'sunDown', total };
   return { state: 'none', emptiedBy: filtersToBlame(moment, wanted, filters), total };
 }

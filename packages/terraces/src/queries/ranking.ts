@@ -17,18 +17,15 @@ export function candidateOf(dataset: Dataset, row: number, from: LatLon): Candid
 }
 
 /** The first few by longest stay where that is given, then by distance, then by id. */
-export function bestMatches(moment: Moment, candidates: Candidate[], limit: number): Match[] {
-  const { dataset } = moment;
+export function bestOf(dataset: Dataset, candidates: Candidate[], limit: number): Candidate[] {
   const compare = (a: Candidate, b: Candidate) =>
     (b.untilMs ?? 0) - (a.untilMs ?? 0) ||
     a.distanceM - b.distanceM ||
     (dataset.idOf(a.row) < dataset.idOf(b.row) ? -1 : 1);
-  return candidates
-    .sort(compare)
-    .slice(0, limit)
-    .map(({ row, distanceM, untilMs = moment.untilOf(row) }) => ({
-      terrace: dataset.terraceAt(row),
-      distanceM,
-      untilMs,
-    }));
+  return candidates.sort(compare).slice(0, limit);
+}
+
+export function matchOf(moment: Moment, { row, distanceM, untilMs }: Candidate): Match {
+  const terrace = moment.dataset.terraceAt(row);
+  return { terrace, distanceM, untilMs: untilMs ?? moment.untilOf(row) };
 }
