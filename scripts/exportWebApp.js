@@ -23,21 +23,29 @@ export const exportWebApp = () =>
       EXPO_OFFLINE: '1',
     });
     fs.rmSync(path.join(folder, 'metadata.json'));
-    makeAddressesRelative(folder);
+    moveToStatic(folder);
     copyFiles('apps/mobile/assets', ICONS, path.join(folder, 'icons'));
     addMapLibre(folder);
     await addServiceWorker(folder);
   });
 
 /**
- * Expo writes addresses from the host's root, or from a base that is fixed at export.
+ * Expo addresses its files from the host's root, which rules out a subpath, and keeps them in
+ * folders that start with an underscore, which GitHub Pages skips. Their names hold a hash.
  * @param {string} folder
  */
-function makeAddressesRelative(folder) {
-  const scripts = path.join(folder, '_expo/static/js/web');
-  const files = fs.readdirSync(scripts).map((name) => path.join(scripts, name));
-  for (const file of [path.join(folder, 'index.html'), ...files]) {
-    replaceInFile(file, /"\/(_expo|assets)\//g, '"./$1/');
+function moveToStatic(folder) {
+  const target = path.join(folder, 'static');
+  for (const source of ['_expo', 'assets'].map((name) => path.join(folder, name))) {
+    for (const entry of fs.readdirSync(source, { recursive: true, withFileTypes: true })) {
+      if (entry.isFile())
+        fs.cpSync(path.join(entry.parentPath, entry.name), path.join(target, entry.name));
+    }
+    fs.rmSync(source, { recursive: true });
+  }
+  const scripts = fs.readdirSync(target).filter((name) => name.endsWith('.js'));
+  for (const file of ['../index.html', ...scripts]) {
+    replaceInFile(path.join(target, file), /"\/(_expo|assets)\/[^"]*\//g, '"./static/');
   }
 }
 

@@ -32,7 +32,9 @@ registerRoute(
   }),
 );
 
-// A release takes over only when all of its files are stored.
-precacheAndRoute(self.__WB_MANIFEST);
+// MapLibre asks for its worker with `?v=`.
+precacheAndRoute(self.__WB_MANIFEST, { ignoreURLParametersMatching: [/^v$/] });
+
+// A release takes over as soon as all of its files are stored, and not before.
 void self.skipWaiting();
 clientsClaim();

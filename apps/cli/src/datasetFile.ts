@@ -23,6 +23,8 @@ export async function readDataset(file: string): Promise<{ dataset: Dataset; jso
   });
 }
 
+export const isDataset = (file: string) => readDataset(file).then(Boolean, () => false);
+
 export function writeDataset(file: string, packed: PackedDataset): Promise<void> {
   return writeWhole(file, JSON.stringify(packed));
 }

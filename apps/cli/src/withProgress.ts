@@ -1,17 +1,30 @@
-import { Presets, SingleBar } from 'cli-progress';
+import { formatDuration } from '@sunny/sun';
+import { Presets, SingleBar, type Options } from 'cli-progress';
 import type { Progress } from './Progress';
 
+const LOG_INTERVAL_MS = 10_000;
 const CLEAR_LINE = '\r\x1b[K';
 
-const BAR = {
-  format: '{label} {bar} {percentage}%, {eta_formatted} left',
+/** The estimate is not a number, or 0, until the step has a pace. */
+function timeLeft(seconds: number): string {
+  if (!(seconds > 0)) return '';
+  return `, ${seconds < 60 ? `${seconds} s` : formatDuration(Math.round(seconds / 60))} left`;
+}
+
+const BAR: Options = {
+  format: '{label} {bar} {percentage}%{eta_formatted}',
+  formatTime: timeLeft,
   barsize: 24,
   etaBuffer: 200,
-  // The default switches wrapping off in the terminal, which then stays off after Ctrl-C.
+  // The default switches wrapping off in the terminal, where it then stays off after Ctrl-C.
   linewrap: true,
   forceRedraw: true,
-  noTTYOutput: true,
-  notTTYSchedule: 10_000,
+  ...(!process.stderr.isTTY && {
+    noTTYOutput: true,
+    notTTYSchedule: LOG_INTERVAL_MS,
+    fps: 1000 / LOG_INTERVAL_MS,
+    clearOnComplete: true,
+  }),
 };
 
 /** Runs a job with progress on standard error: a bar in a terminal, now and then a line in a log. */

@@ -16,7 +16,7 @@ export function writeFixture(name: string, content: string | Buffer, folder = te
 export const writeDatasetFixture = (terraces: Terrace[]) =>
   writeFixture('dataset.json', JSON.stringify(makePacked(terraces)));
 
-export const APP_SCRIPT = '_expo/static/js/web/index-0123.js';
+export const APP_SCRIPT = 'static/index-0123.js';
 
 /** The real page around a stand-in script, because exporting the app takes too long for these tests. */
 export function writeWebAppFixture() {

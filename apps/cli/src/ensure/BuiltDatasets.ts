@@ -4,15 +4,13 @@ import path from 'node:path';
 import * as z from 'zod/mini';
 import { buildDataset } from '../build/buildDataset';
 import { formatReport } from '../build/formatReport';
-import { readDataset } from '../datasetFile';
+import { isDataset } from '../datasetFile';
 import type { Progress } from '../Progress';
 import { readJsonFile } from '../readJsonFile';
 import { writeWhole } from '../writeWhole';
 import { fingerprintSources } from './fingerprintSources';
 
 const latestSchema = z.object({ sources: z.string(), file: z.string() });
-
-const opens = (file: string) => readDataset(file).then(Boolean, () => false);
 
 /** The real datasets that were built on demand: the newest one for each sources folder. */
 export class BuiltDatasets {
@@ -32,7 +30,7 @@ export class BuiltDatasets {
     const name = `${await fingerprintSources(sources)}.json`;
     const file = path.join(shelf, name);
 
-    if (!(await opens(file))) {
+    if (!(await isDataset(file))) {
       this.progress.note(`Building the dataset from ${sourcesFolder}`);
       const report = await buildDataset({ sources, out: file, progress: this.progress });
       this.progress.note(formatReport(report));
@@ -51,6 +49,6 @@ export class BuiltDatasets {
     if (!data) return undefined;
     const hasSources = await fingerprintSources(data.sources).then(Boolean, () => false);
     if (hasSources) return this.from(data.sources);
-    return (await opens(data.file)) ? data.file : undefined;
+    return (await isDataset(data.file)) ? data.file : undefined;
   }
 }

@@ -1,6 +1,8 @@
 import type { Settings } from '@sunny/settings';
 import envPaths from 'env-paths';
 import path from 'node:path';
+import { version } from '../../package.json';
+import { isDataset } from '../datasetFile';
 import { buildDemo } from '../demo/buildDemo';
 import { download } from '../download/download';
 import type { Progress } from '../Progress';
@@ -37,8 +39,8 @@ export async function ensureDataset(settings: Settings, progress: Progress): Pro
     progress.note(`No real data: ${error.message}\nUsing a made-up demo town for now.`);
   }
 
-  // Not remembered as built, so the next start tries for real data again.
-  const out = path.resolve(folder, 'demo.json');
-  await buildDemo({ out, progress });
+  // Kept apart from the real ones, so the next start tries for real data again.
+  const out = path.resolve(folder, `demo-${version}.json`);
+  if (!(await isDataset(out))) await buildDemo({ out, progress });
   return out;
 }

@@ -5,4 +5,4 @@ export const PAGE = 'index.html';
 export const SERVICE_WORKER = 'service-worker.js';
 
 /** Whether the name holds a hash or a version, so that its content never changes. */
-export const isImmutable = (name: string) => /^(_expo\/|assets\/|maplibre-|dataset-)/.test(name);
+export const isImmutable = (name: string) => /^(static\/|maplibre-|dataset-)/.test(name);

@@ -54,7 +54,7 @@ async function servedDataset(project: string, ...args: string[]) {
   const url = await addressOf(server.stdout);
   const page = await (await fetch(url)).text();
   const links = [...page.matchAll(/(?:src|href)="([^"]+)"/g)].map(([, link]) => link);
-  expect(links).toContainEqual(expect.stringMatching(/^\.\/_expo\/.*\.js$/));
+  expect(links).toContainEqual(expect.stringMatching(/^\.\/static\/.*\.js$/));
   for (const link of links) expect((await fetch(url + link, { method: 'HEAD' })).status).toBe(200);
   return (await fetch(url + links.find((link) => link.startsWith('dataset-')))).json();
 }

@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { title } from '../support/actions';
+import { drawnPins } from '../support/mapPins';
+import { expect, test } from '../support/staticHostTest';
+
+/** Asks for the host's service worker, and returns how its installation ended. */
+const settleWorker = (page: Page) =>
+  page.evaluate(async () => {
+    const registration = await navigator.serviceWorker.ready;
+    await registration.update();
+    const worker = registration.installing ?? registration.waiting ?? registration.active!;
+    while (!['activated', 'redundant'].includes(worker.state)) {
+      await new Promise((changed) => worker.addEventListener('statechange', changed));
+    }
+    return worker.state;
+  });
+
+const storedDatasets = (page: Page) =>
+  page.evaluate(async () => {
+    const requests = await (await caches.open((await caches.keys())[0]!)).keys();
+    return requests.flatMap(({ url }) => /dataset-\w+\.json/.exec(url) ?? []);
+  });
+
+const datasetIn = (folder: string) =>
+  readdirSync(folder).find((name) => name.startsWith('dataset-'))!;
+
+test.beforeEach(async ({ page, host }) => {
+  host.publish('Old Café');
+  await page.goto(`${host.url}?page=settings`);
+  await settleWorker(page);
+});
+
+test('starts offline after one visit, with the map and with a link never opened before', async ({
+  page,
+  context,
+  host,
+}) => {
+  host.stop();
+  await context.setOffline(true);
+  const browser = await context.newCDPSession(page);
+  await browser.send('Network.clearBrowserCache');
+
+  await page.goto(host.url);
+  await expect.poll(() => drawnPins(page)).toMatchObject([{ terraceId: 'one' }]);
+  await page.goto(`${host.url}?terrace=one`);
+  await expect(title(page)).toHaveText('Old Café');
+});
+
+test('shows a new release at the next load, and then keeps only that one', async ({
+  page,
+  host,
+}) => {
+  host.publish('New Café');
+  await page.goto(`${host.url}?terrace=one`);
+  await expect(title(page)).toHaveText('New Café');
+
+  await settleWorker(page);
+  await expect.poll(() => storedDatasets(page)).toEqual([datasetIn(host.folder)]);
+  host.stop();
+  await page.reload();
+  await expect(title(page)).toHaveText('New Café');
+});
+
+test('keeps the old release whole when the new one is only half uploaded', async ({
+  page,
+  host,
+}) => {
+  host.publish('New Café');
+  writeFileSync(path.join(host.folder, datasetIn(host.folder)), '{"cut off');
+  expect(await settleWorker(page)).toBe('redundant');
+
+  host.stop();
+  await page.goto(`${host.url}?terrace=one`);
+  await expect(title(page)).toHaveText('Old Café');
+});
+
+test('starts from the stored release when the host answers with an error', async ({
+  page,
+  host,
+}) => {
+  rmSync(host.folder, { recursive: true });
+  await page.goto(`${host.url}?terrace=one`);
+  await expect(title(page)).toHaveText('Old Café');
+});

@@ -1,0 +1,53 @@
+import { makePacked, makeTerrace } from '@sunny/terraces/testing';
+import express from 'express';
+import { once } from 'node:events';
+import { rmSync, writeFileSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { test as base } from '@playwright/test';
+import { runCommand, type Settings } from './command';
+
+export { expect } from '@playwright/test';
+
+const SUBPATH = '/apps/sun/';
+
+interface StaticHost {
+  url: string;
+  folder: string;
+  /** Each request's path and status, in order. */
+  log: string[];
+  /** Replaces the hosted files with a release whose one terrace has this name and the id "one". */
+  publish(name: string, settings?: Settings): void;
+  stop(): void;
+}
+
+/** A host that knows nothing of the app: it serves the output of `site` under a subpath. */
+export const test = base.extend<{ host: StaticHost }>({
+  serviceWorkers: 'allow',
+  async host({}, provide, testInfo) {
+    const folder = testInfo.outputPath('site');
+    const log: string[] = [];
+    const server = express()
+      .use((request, response, next) => {
+        response.on('finish', () => log.push(`${request.originalUrl} ${response.statusCode}`));
+        next();
+      })
+      .use(SUBPATH, express.static(folder))
+      .listen(0, '127.0.0.1');
+    await once(server, 'listening');
+    const stop = () => server.close().closeAllConnections();
+
+    await provide({
+      url: `http://127.0.0.1:${(server.address() as AddressInfo).port}${SUBPATH}`,
+      folder,
+      log,
+      publish(name, settings) {
+        const dataset = testInfo.outputPath('dataset.json');
+        writeFileSync(dataset, JSON.stringify(makePacked([makeTerrace({ id: 'one', name })])));
+        rmSync(folder, { recursive: true, force: true });
+        runCommand(['site', '--dataset', dataset, '--out', folder], settings);
+      },
+      stop,
+    });
+    stop();
+  },
+});
