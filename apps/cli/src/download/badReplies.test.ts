@@ -4,6 +4,7 @@ import { UserError } from '../UserError';
 import { exception } from './testing/buildingsStandIn';
 import { htmlError } from './testing/overpassStandIn';
 import { setUpDownload } from './testing/setUpDownload';
+import { SCENE } from './testing/writeScene';
 
 const edited = (edit) => (good) => ({ body: edit(JSON.stringify(good.body)) });
 const changed = (fields) => (good) => ({ body: { ...good.body, ...fields } });
@@ -106,6 +107,19 @@ test('a reply that repeats its first page is refused', async () => {
   let first;
   fail('buildings', (good) => (first ??= good));
   await expect(run()).rejects.toThrow('the same roof parts on two pages');
+});
+
+test('a lone cell with many venues must have buildings', async () => {
+  const copies = (venue, count) => Array(count).fill({ ...venue, id: undefined });
+  const venues = [...copies(SCENE.venues[0], 30), ...copies(SCENE.venues[5], 25)];
+  const { run, fail } = await setUpDownload({ ...SCENE, venues });
+  fail('buildings', onlyIf(/bbox=123000,487000/, noBuildings));
+  await expect(run({ area: 'country' })).rejects.toThrow('no buildings for RD box 123000,487000');
+});
+
+test('a country with venues in only some municipalities is refused', async () => {
+  const { run } = await setUpDownload({ ...SCENE, venues: SCENE.venues.slice(0, 3) });
+  await expect(run({ area: 'country' })).rejects.toThrow('only 3 venues for the Netherlands');
 });
 
 test('a lone cell that is empty once is asked again', async () => {

@@ -5,7 +5,7 @@ import { readDataset } from '../../datasetFile';
 const DATES = ['2027-03-21', '2027-05-05', '2027-06-21', '2027-10-15'];
 const SAME_VENUE_M = 60;
 
-/** Pairs terraces by name and place, since the stand-in gives OSM ids to venues that have none. */
+/** Pairs terraces by name and place, since an id can follow from a position, which a download rounds. */
 export async function compareDatasets(directFile: string, downloadedFile: string) {
   const direct = (await readDataset(directFile)).dataset.all();
   const downloaded = (await readDataset(downloadedFile)).dataset.all();

@@ -10,6 +10,9 @@ interface Element extends OsmShape {
   bounds: { minlat: number; minlon: number; maxlat: number; maxlon: number };
 }
 
+/** For features that have no OSM id. It is far above any real one. */
+export const FIRST_INVENTED_ID = 90_000_000_000;
+
 // The part of Overpass QL that a download speaks. Anything else is a parse error.
 const QUERY =
   /^\[out:json\]\[timeout:\d+\];\n(area\[.*\]->\.nl;\n)?(?:\(\n(.*)\n\);|(.*))\nout (tags|body) (center|geom);$/s;
@@ -18,7 +21,7 @@ const STATEMENT =
 
 export async function overpassStandIn(folder: string): Promise<StandIn> {
   const index = new BoxIndex<Element>();
-  let nextId = 20_000_000_000;
+  let nextId = FIRST_INVENTED_ID;
   await readLayers(folder, ['venues', 'streets', 'water'], ({ id, properties, geometry }) => {
     if (!geometry) return;
     const [minlon, minlat, maxlon, maxlat] = bbox(geometry);

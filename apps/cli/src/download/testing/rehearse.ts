@@ -1,13 +1,15 @@
 // Downloads SUNNY_SOURCES through the stand-ins, and compares its build with a direct one.
 import { readSettings } from '@sunny/settings';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { runCommand } from '../../../test/runCommand';
 import { withProgress } from '../../withProgress';
 import { download } from '../download';
 import { formatDownloadReport } from '../formatDownloadReport';
 import { compareDatasets } from './compareDatasets';
+import { FIRST_INVENTED_ID } from './overpassStandIn';
 import { startStandIns } from './startStandIns';
 
 const sources = readSettings(process.env).sourcesFolder;
@@ -32,6 +34,14 @@ async function build(from: string, name: string): Promise<string> {
   return out;
 }
 
+/** `build` keeps venues with different ids apart, so an id that the original lacks would change it. */
+async function dropInventedIds(file: string): Promise<void> {
+  const venues = gunzipSync(await readFile(file))
+    .toString()
+    .replace(/"id":"\w+\/(\d+)",/g, (field, id) => (Number(id) < FIRST_INVENTED_ID ? field : ''));
+  await writeFile(file, gzipSync(venues));
+}
+
 try {
   const report = await withProgress((progress) =>
     download({
@@ -43,6 +53,7 @@ try {
     }),
   );
   console.log(formatDownloadReport(report));
+  await dropInventedIds(path.join(report.out, 'venues/osm.geojsonl.gz'));
   const direct = await build(sources, 'direct.json');
   console.log(await compareDatasets(direct, await build(report.out, 'downloaded.json')));
 } finally {
