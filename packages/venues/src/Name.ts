@@ -15,7 +15,7 @@ export interface Name {
 }
 
 const COMPANY_WORD =
-  /(?<![\p{L}.])(b\.? ?v|v\.?o\.?f|n\.v|c\.v|u\.a|holding|beheer|horeca|exploitatie(maatschappij)?)(?!\p{L})\.?/giu;
+  /(?<![\p{L}.])(b\.? ?v|v\.?o\.?f|n\.v|c\.v|u\.a|holding|beheer|horeca|stichting|exploitatie(s|maatschappij)?)(?!\p{L})\.?/giu;
 const TRADING_AS = / (?:t?\.?h\.?o\.?d\.?[nh]\b\.?|h\/o\b|hoh\b|thon\b) ?/i;
 const SEPARATOR = /\/| - | \((?=[^(]*\)$)|\)$/;
 

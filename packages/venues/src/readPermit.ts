@@ -5,7 +5,7 @@ import type { Exclusion, Listing, SourceFeature, Tags } from './model';
 import { permitName } from './Name';
 import { readAddress } from './readAddress';
 import { hasPermitHours, readPermitHours } from './readPermitHours';
-import { textOf } from './tags';
+import { tagOf, textOf } from './tags';
 import { wordsOf } from './wordsOf';
 
 /** By first word, so that "Café met zaalverhuur" is a Café. In Dutch that is a bar. */
@@ -49,5 +49,8 @@ function exclusionOf(tags: Tags): Exclusion | undefined {
   const kinds = [keywordOf(tags, 'zaakCategorie'), keywordOf(tags, 'zaakSpecificatie')];
   if (kinds.includes('coffeeshop')) return 'coffeeshop';
   if (kinds.some((kind) => MEMBERS_CLUBS.includes(kind))) return 'membersClub';
+  // A café can be run by a society. A sports hall or an "unknown" that is run by one is its club.
+  const isSociety = tagOf(tags, 'zaaknaam')?.includes('vereniging');
+  if (isSociety && !CATEGORIES.has(keywordOf(tags, 'zaakCategorie'))) return 'membersClub';
   if (REFUSED.includes(keywordOf(tags, 'statusVergunning'))) return 'permitRefused';
 }

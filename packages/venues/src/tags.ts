@@ -8,7 +8,7 @@ export function textOf(tags: Tags, key: string): string | undefined {
   if (typeof value !== 'string') return;
   return (
     value
-      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
       .trim()
       .normalize() || undefined
   );
