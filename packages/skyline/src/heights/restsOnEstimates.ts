@@ -10,6 +10,7 @@ const TOLERATED_SHARE = 0.1;
 
 /** Whether buildings of estimated height cast more than a tenth of a seat's shade. */
 export function restsOnEstimates(scene: Scene, fan: RayFan, seat: LatLon, groundM: number) {
+  if (scene.data.estimatedHeightCount === 0) return false;
   const { slopes, buildings } = new SkylineCaster(scene, fan).cast(seat, groundM);
   const paths = SunPaths.at(seat.lat, fan.count);
   let [shadeMinutes, estimatedMinutes] = [0, 0];
