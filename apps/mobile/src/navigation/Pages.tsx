@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useDataset } from '../contexts/DatasetContext';
 import { useStrings } from '../contexts/LanguageContext';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { FiltersPage } from '../pages/Filters/FiltersPage';
 import { ListPage } from '../pages/List/ListPage';
 import { NearbyPage } from '../pages/Nearby/NearbyPage';

@@ -1,4 +1,5 @@
 import { sunPosition } from '@sunny/sun';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -22,17 +23,13 @@ export function SunDial() {
     <View
       accessible
       role="img"
+      testID="sun-dial"
       aria-label={describeSunPosition(sun, strings)}
       style={[styles.dial, { backgroundColor: isUp ? colors.card : colors.night }]}
     >
       {isUp ? (
         <View style={[styles.hand, { transform: [{ rotate: `${sun.azimuthDeg}deg` }] }]}>
-          <View style={[styles.ring, { borderColor: colors.line }]} />
-          <View style={[styles.shadow, { backgroundColor: colors.shade }]} />
-          <View style={[styles.post, { backgroundColor: colors.text }]} />
-          <View style={[styles.sun, { backgroundColor: colors.card }]}>
-            <Icon name="sun" size={SUN_SIZE} tone="sunEdge" fill="sun" />
-          </View>
+          <DialFace />
         </View>
       ) : (
         <Icon name="moon" size={20} tone="onNight" />
@@ -40,6 +37,21 @@ export function SunDial() {
     </View>
   );
 }
+
+/** The sun at the top. It is the same at every step of the slider, which only turns it. */
+const DialFace = memo(function DialFace() {
+  const { colors } = useTheme();
+  return (
+    <>
+      <View style={[styles.ring, { borderColor: colors.line }]} />
+      <View style={[styles.shadow, { backgroundColor: colors.shade }]} />
+      <View style={[styles.post, { backgroundColor: colors.text }]} />
+      <View style={[styles.sun, { backgroundColor: colors.card }]}>
+        <Icon name="sun" size={SUN_SIZE} tone="sunEdge" fill="sun" />
+      </View>
+    </>
+  );
+});
 
 const round = { position: 'absolute', borderRadius: radius.pill } as const;
 const centred = {

@@ -16,7 +16,7 @@ import { ClusterMarker } from './android/ClusterMarker';
 import { ZOOM_RANGE } from './cameraLimits';
 import { MapCredits } from './MapCredits';
 import { pressMarker } from './pressMarker';
-import { collectionOf, pointAt, SOURCES } from './style/sources';
+import { collectionOf, DOT_TILING, pointAt, SOURCES } from './style/sources';
 import { useMapStyle } from './style/useMapStyle';
 import type { Camera as CameraPosition } from '../../types/view';
 import type { TerraceMapProps } from './types';
@@ -96,10 +96,10 @@ export function TerraceMap(props: TerraceMapProps) {
         }}
       >
         <Camera ref={camera} initialViewState={initialView} {...ZOOM_RANGE} />
-        <GeoJSONSource id={SOURCES.pins} data={pins}>
+        <GeoJSONSource id={SOURCES.pins} data={pins} {...DOT_TILING}>
           {layersOf(SOURCES.pins)}
         </GeoJSONSource>
-        <GeoJSONSource id={SOURCES.highlights} data={highlights}>
+        <GeoJSONSource id={SOURCES.highlights} data={highlights} {...DOT_TILING}>
           {layersOf(SOURCES.highlights)}
         </GeoJSONSource>
         {layout.clusters.map((cluster, index) => {

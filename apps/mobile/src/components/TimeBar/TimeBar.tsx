@@ -11,7 +11,7 @@ export function TimeBar() {
   const place = useAppSelector((state) => state.view.mapCenter);
   const weather = useForecast(place);
   return (
-    <Card style={styles.card}>
+    <Card testID="time-bar" style={styles.card}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <TimeControl place={place} forecast={weather.forecast} />
         <WeatherLine weather={weather} />

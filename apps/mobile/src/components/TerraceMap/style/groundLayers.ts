@@ -4,7 +4,6 @@ import type { MapPalette } from './mapPalette';
 import { SOURCES } from './sources';
 
 const source = SOURCES.tiles;
-const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 const isLineInView: ExpressionSpecification = [
   'all',
@@ -12,31 +11,24 @@ const isLineInView: ExpressionSpecification = [
   ['!=', ['get', 'brunnel'], 'tunnel'],
 ];
 
-/** A line width, in points, that grows with the zoom as a real width would. */
-function widthBetween(zoom: number, widthPt: number, widthAt19Pt: number): ExpressionSpecification {
-  return ['interpolate', ['exponential', 1.6], ['zoom'], zoom, widthPt, 19, widthAt19Pt];
+const MAIN_ROADS = ['secondary', 'primary', 'trunk', 'motorway'];
+const STREETS = ['minor', 'tertiary'];
+const PATHS = ['path', 'pedestrian'];
+
+function byRoute<Value extends string | number>(
+  main: Value,
+  street: Value,
+  path: Value,
+  rail: Value,
+) {
+  const match = ['match', ['get', 'class'], MAIN_ROADS, main, STREETS, street, PATHS, path, rail];
+  return match as ExpressionSpecification;
 }
 
-function routeLayer(
-  id: string,
-  classes: string[],
-  minzoom: number,
-  color: string,
-  width: ExpressionSpecification,
-): LayerSpecification {
-  return {
-    id,
-    type: 'line',
-    source,
-    'source-layer': 'transportation',
-    minzoom,
-    filter: ['all', isLineInView, classIsOneOf(classes)],
-    layout: ROUND,
-    paint: { 'line-color': color, 'line-width': width },
-  };
-}
-
-/** Land, water, roads and buildings, from tiles in the OpenMapTiles schema. */
+/**
+ * Land, water, roads and buildings, from tiles in the OpenMapTiles schema. The layers are few,
+ * because each step of the slider draws them all again.
+ */
 export function groundLayers(palette: MapPalette): LayerSpecification[] {
   return [
     {
@@ -65,8 +57,13 @@ export function groundLayers(palette: MapPalette): LayerSpecification[] {
       type: 'line',
       source,
       'source-layer': 'waterway',
+      // Further in, the tiles have rivers and canals as areas.
+      maxzoom: 14,
       filter: ['all', isLineInView, classIsOneOf(['river', 'canal'])],
-      paint: { 'line-color': palette.water, 'line-width': widthBetween(9, 0.6, 12) },
+      paint: {
+        'line-color': palette.water,
+        'line-width': ['interpolate', ['exponential', 1.6], ['zoom'], 9, 0.6, 14, 2],
+      },
     },
     {
       id: 'water',
@@ -76,16 +73,30 @@ export function groundLayers(palette: MapPalette): LayerSpecification[] {
       filter: ['!=', ['get', 'brunnel'], 'tunnel'],
       paint: { 'fill-color': palette.water },
     },
-    routeLayer('rail', ['rail'], 11, palette.rail, widthBetween(11, 0.5, 3)),
-    routeLayer('path', ['path', 'pedestrian'], 15, palette.road, widthBetween(15, 1, 10)),
-    routeLayer('street', ['minor', 'tertiary'], 12, palette.road, widthBetween(12, 0.5, 34)),
-    routeLayer(
-      'main-road',
-      ['secondary', 'primary', 'trunk', 'motorway'],
-      6,
-      palette.mainRoad,
-      widthBetween(6, 0.7, 48),
-    ),
+    {
+      id: 'route',
+      type: 'line',
+      source,
+      'source-layer': 'transportation',
+      filter: [
+        'all',
+        isLineInView,
+        classIsOneOf([...MAIN_ROADS, ...STREETS, ...PATHS, 'rail']),
+        ['>=', ['zoom'], byRoute(6, 12, 15, 11)],
+      ],
+      layout: { 'line-cap': 'round', 'line-join': 'round', 'line-sort-key': byRoute(3, 2, 1, 0) },
+      paint: {
+        'line-color': byRoute(palette.mainRoad, palette.road, palette.road, palette.rail),
+        // prettier-ignore
+        'line-width': [
+          'interpolate', ['exponential', 1.6], ['zoom'],
+          6, byRoute(0.7, 0, 0, 0),
+          12, byRoute(2, 0.5, 0, 0.6),
+          15, byRoute(7, 4.5, 1, 1),
+          19, byRoute(48, 34, 10, 3),
+        ],
+      },
+    },
     {
       id: 'building',
       type: 'fill',

@@ -22,6 +22,8 @@ export function createMap(
     touchPitch: false,
     renderWorldCopies: false,
     attributionControl: false,
+    // Enlarging the deepest tiles takes fewer draw calls than cutting them into smaller ones.
+    zoomLevelsToOverscale: undefined,
     // The style is bundled, and a test validates it.
     validateStyle: false,
   });

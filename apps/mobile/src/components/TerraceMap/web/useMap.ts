@@ -1,6 +1,6 @@
 import type { Map, StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import { collectionOf, SOURCES } from '../style/sources';
+import { collectionOf, DOT_TILING, SOURCES } from '../style/sources';
 import type { MapStyle } from '../style/useMapStyle';
 import type { TerraceMapProps } from '../types';
 import { createMap } from './createMap';
@@ -12,7 +12,7 @@ export interface LoadedMap {
 }
 
 function wholeStyle({ base, pinLayers }: MapStyle): StyleSpecification {
-  const empty = { type: 'geojson', data: collectionOf([]) } as const;
+  const empty = { type: 'geojson', data: collectionOf([]), ...DOT_TILING } as const;
   return {
     ...base,
     sources: { ...base.sources, [SOURCES.pins]: empty, [SOURCES.highlights]: empty },
