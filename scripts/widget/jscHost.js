@@ -4,7 +4,7 @@ const [folder, request] = globalThis.arguments;
 
 // The shell adds these, and an app's JSContext lacks them.
 for (const name of ['atob', 'btoa', 'console', 'performance', 'setTimeout']) {
-  delete globalThis[name];
+  Reflect.deleteProperty(globalThis, name);
 }
 
 const filesRead = [];

@@ -8,7 +8,7 @@ import { wording } from './wording';
 type Reader = Omit<WidgetSettings, 'location'>;
 
 /** What is to be shown at a moment, before it is put into words. */
-export interface Scene {
+interface Scene {
   readonly spots: readonly Spot[];
   readonly isDemo: boolean;
   readonly remark: string | null;

@@ -1,19 +1,26 @@
 import { floorToSample, isSunUp } from '@sunny/sun';
-import type { Dataset } from '@sunny/terraces';
+import { DEFAULT_FILTERS, Surroundings, type Dataset } from '@sunny/terraces';
 import { describeEntry, emptyEntry } from './describeEntry';
 import { locationAge } from './locationAge';
-import { NearbyWatch } from './NearbyWatch';
 import type { WidgetSettings } from './sharedState';
-import { spotOf } from './spotOf';
+import { spotOf, type Spot } from './spotOf';
 import type { WidgetEntry } from './types';
 import { wording } from './wording';
 
 /** The medium widget's rows. Every other size shows one. */
 export const MAX_ROWS = 3;
 
+interface Shown {
+  /** The dataset's rows, in step with `spots`. */
+  readonly rows: readonly number[];
+  readonly spots: readonly Spot[];
+  readonly remark: string | null;
+  readonly entry: WidgetEntry;
+}
+
 /**
- * Gives a function from a moment to what the widget shows then. Asked for one sample after
- * another, it returns the same entry for as long as that holds.
+ * Gives a function from a moment to what the widget shows then. Ask it for one sample after
+ * another, skipping none: it returns the same entry for as long as that holds.
  */
 export function watchEntries(
   dataset: Dataset,
@@ -23,25 +30,29 @@ export function watchEntries(
   const { location, language } = settings;
   if (!location) return (atMs) => emptyEntry(atMs, 'noLocation', language);
 
-  const nearby = new NearbyWatch(dataset, location);
+  const nearby = new Surroundings(dataset, location);
   const noData = nearby.hasTerraces() ? null : wording[language].noData;
   const locatedMs = Date.parse(location.at);
   const isDemo = dataset.info.demo !== undefined;
-  let last: { key: string; entry: WidgetEntry } | undefined;
+  let last: Shown | undefined;
 
   return (atMs) => {
-    const sunny = nearby.sunnyAt(atMs, rowCount);
+    const sunny = nearby.listed({ atMs, filters: DEFAULT_FILTERS, limit: rowCount });
     // After dark the answer is the same anywhere, so the location needs no remark.
     const isDark = sunny.length === 0 && !isSunUp(location, atMs);
     const remark = isDark
       ? null
       : (noData ?? locationAge(floorToSample(atMs) - locatedMs, language));
+    const isSameList =
+      sunny.length === last?.rows.length && sunny.every(({ row }, at) => row === last?.rows[at]);
+    if (last && isSameList && remark === last.remark) return last.entry;
+
     // A terrace that stays listed keeps its "sun until".
-    const key = `${sunny.map(({ row }) => row)} ${remark}`;
-    if (last?.key !== key) {
-      const spots = sunny.map((neighbour) => spotOf(nearby.matchOf(neighbour, atMs)));
-      last = { key, entry: describeEntry(atMs, { spots, remark, isDemo }, settings) };
-    }
-    return last.entry;
+    const spots = sunny.map(
+      (each) => last?.spots[last.rows.indexOf(each.row)] ?? spotOf(nearby.matchOf(each, atMs)),
+    );
+    const entry = describeEntry(atMs, { spots, remark, isDemo }, settings);
+    last = { rows: sunny.map(({ row }) => row), spots, remark, entry };
+    return entry;
   };
 }
