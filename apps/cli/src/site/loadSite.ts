@@ -11,6 +11,7 @@ export async function loadSite(settings: Settings) {
   const file = await withProgress((progress) => ensureDataset(settings, progress));
   const { dataset, json } = await readDataset(file);
   const site = assembleSite(app, Buffer.from(JSON.stringify(json)), settings.app);
-  const summary = `${dataset.info.terraceCount} ${dataset.info.demo ? 'made-up ' : ''}terraces`;
+  const { terraceCount, demo } = dataset.info;
+  const summary = `${terraceCount} ${demo ? 'made-up ' : ''}terrace${terraceCount === 1 ? '' : 's'}`;
   return { site, summary };
 }
