@@ -1,7 +1,7 @@
 export { bestHours } from './bestHours';
-export { forecastSchema, type Forecast, type ForecastHour } from './forecast';
+export { forecastSchema, type Forecast } from './forecast';
 export { forecastQuery, gridCellOf, type GridCell } from './gridCell';
 export { hourAt } from './hourAt';
 export { isFresh } from './isFresh';
 export { readForecastReply } from './readForecastReply';
-export { skyOf, type Sky } from './skyOf';
+export { skyOf } from './skyOf';

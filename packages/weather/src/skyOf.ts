@@ -1,4 +1,4 @@
-export type Sky = 'unknown' | 'clear' | 'partly' | 'cloudy';
+type Sky = 'unknown' | 'clear' | 'partly' | 'cloudy';
 
 const PARTLY_FROM_PCT = 30;
 const CLOUDY_FROM_PCT = 70;

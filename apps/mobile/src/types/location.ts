@@ -1,9 +1,9 @@
 import type { LatLon } from '@sunny/sun';
 
 /** `unknown`: not granted, and the system does not say whether it was ever asked. */
-export type LocationPermission = 'granted' | 'denied' | 'undecided' | 'unknown';
+type LocationPermission = 'granted' | 'denied' | 'undecided' | 'unknown';
 
-export interface Fix extends LatLon {
+interface Fix extends LatLon {
   accuracyM: number;
 }
 

@@ -40,4 +40,3 @@ export function Camera({ ref, initialViewState }) {
 export const GeoJSONSource = (props) => <View testID={`source-${props.id}`} {...props} />;
 export const Layer = () => null;
 export const Marker = (props) => <View testID="marker" {...props} />;
-export const ViewAnnotation = Marker;

@@ -1,13 +1,13 @@
 import { forecastReply, photonReply } from './serviceReplies';
 
-export interface Reply {
+interface Reply {
   /** Text goes out as it is; anything else as JSON. */
   body?: unknown;
   status?: number;
   headers?: Record<string, string>;
   delayMs?: number;
 }
-export type Service = (query: URLSearchParams) => Reply | 'offline';
+type Service = (query: URLSearchParams) => Reply | 'offline';
 
 interface SentRequest {
   url: string;

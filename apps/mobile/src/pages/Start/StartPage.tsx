@@ -1,11 +1,10 @@
 import { EmptyState } from '../../components/EmptyState';
 import { WholeScreen } from '../../components/WholeScreen';
+import type { DatasetWait } from '../../contexts/DatasetContext';
 import { useStrings } from '../../contexts/LanguageContext';
 
-type Props = { status: 'loading' } | { status: 'failed'; message: string; retry: () => void };
-
 /** Stands in for the app until the dataset is open. */
-export function StartPage(state: Props) {
+export function StartPage(state: DatasetWait) {
   const { app, actions } = useStrings();
   return (
     <WholeScreen>
