@@ -24,7 +24,7 @@ test('the slack covers every place in the area, anywhere on earth and for any sk
       const area = sunOverArea(sampleMs, centre, REACH_DEG);
       const sun = sunPosition(sampleMs, { lat: centre.lat + north, lon: centre.lon + east });
       if (area.isDown) return sun.elevationDeg <= 0;
-      if (sun.elevationDeg <= 0) return area.slackDeg === Infinity;
+      if (area.isUp && sun.elevationDeg <= 0) return false;
 
       const riseDeg = horizon[area.nextBin] - horizon[area.bin];
       const guessDeg = area.elevationDeg - (horizon[area.bin] + riseDeg * area.share);

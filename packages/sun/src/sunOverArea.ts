@@ -11,7 +11,8 @@ const HIGHEST_RISE_DEG = 90;
  */
 export interface AreaSun {
   readonly sampleMs: number;
-  /** It is night in all of the area. */
+  /** In all of the area. At sunrise and sunset neither may hold. */
+  readonly isUp: boolean;
   readonly isDown: boolean;
   readonly elevationDeg: number;
   readonly bin: number;
@@ -37,12 +38,13 @@ export function sunOverArea(sampleMs: number, centre: LatLon, reachDeg: number):
   const slackDeg = arcDeg + (mayPassCentre ? HIGHEST_RISE_DEG * turnInBins : 0);
   return {
     sampleMs,
+    isUp: elevationDeg > arcDeg,
     isDown: highestDeg <= 0,
     elevationDeg,
     bin,
     nextBin,
     share,
-    slackDeg: elevationDeg > arcDeg ? slackDeg : Infinity,
+    slackDeg,
     slackPerRise: mayPassCentre ? 0 : turnInBins,
   };
 }

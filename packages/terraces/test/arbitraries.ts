@@ -11,7 +11,7 @@ const micro = (min: number, max: number) =>
     .map((n) => n / 1e6);
 
 /** Within a few kilometres of a corner where four cells meet, and now and then on their edges. */
-export const placeInTown = fc.record({
+const placeInTown = fc.record({
   lat: fc.oneof({ weight: 9, arbitrary: micro(52.37, 52.43) }, fc.constant(52.4)),
   lon: fc.oneof({ weight: 9, arbitrary: micro(4.85, 4.95) }, fc.constant(4.9)),
 });

@@ -23,7 +23,7 @@ export function stateInCell(cell: Cell, index: number, sun: AreaSun): SunState {
   const clearanceDeg = sun.elevationDeg - (fromDeg + riseDeg * sun.share);
   const slackDeg = sun.slackDeg + sun.slackPerRise * (Math.abs(riseDeg) + HALF_DEG);
   if (clearanceDeg > slackDeg + HALF_DEG) return 'sunny';
-  if (clearanceDeg < -slackDeg) return 'shade';
+  if (clearanceDeg < -slackDeg && sun.isUp) return 'shade';
   return exactState(cell, index, sun.sampleMs);
 }
 
@@ -48,7 +48,7 @@ export function fillStatesInCell(
   const lowest = ZERO_CODE;
   const highest = ZERO_CODE + BASE - 1;
   const under = Math.ceil(lowest + sun.elevationDeg - sun.slackDeg - HALF_DEG);
-  const over = Math.floor(lowest + sun.elevationDeg + sun.slackDeg);
+  const over = sun.isUp ? Math.floor(lowest + sun.elevationDeg + sun.slackDeg) : highest;
   for (let at = first; at < length; at++) {
     const index = rows[at]! - firstRow;
     if (index < 0 || index >= count) return at;

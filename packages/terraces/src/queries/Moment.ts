@@ -30,14 +30,9 @@ export class Moment {
     return stateInCell(cell, row - cell.firstRow, this.dataset.suns.over(cell, this.sampleMs));
   }
 
-  /** Several times as fast as `stateOf` for each, when the rows are in order. Fills `states`. */
-  statesOf(rows: readonly number[], states = new Array<SunState>(rows.length)): SunState[] {
-    const { dataset, sampleMs } = this;
-    for (let at = 0; at < rows.length;) {
-      const cell = dataset.cellOf(rows[at]!);
-      at = fillStatesInCell(cell, dataset.suns.over(cell, sampleMs), rows, states, at);
-    }
-    return states;
+  /** Several times as fast as `stateOf` for each, when the rows are in order. */
+  statesOf(rows: readonly number[]): SunState[] {
+    return this.fillStates(rows, new Array<SunState>(rows.length), false);
   }
 
   /** When a row's present state ends, looking no further than `latestMs`. */
@@ -86,12 +81,28 @@ export class Moment {
 
   /** `room` is an array as long as `rows` to work in, for a caller that must leave no garbage. */
   rowsInState(rows: readonly number[], wanted: SunState, room?: SunState[]): number[] {
-    const states = this.statesOf(rows, room);
+    const states = this.fillStates(
+      rows,
+      room ?? new Array<SunState>(rows.length),
+      wanted === 'sunny',
+    );
     const found: number[] = [];
     for (let at = states.indexOf(wanted); at >= 0; at = states.indexOf(wanted, at + 1)) {
       found.push(rows[at]!);
     }
     return found;
+  }
+
+  /** At sunset it takes each row's own sun to tell shade from night, which a caller may not need. */
+  private fillStates(rows: readonly number[], states: SunState[], mayNightBeShade: boolean) {
+    const { dataset, sampleMs } = this;
+    for (let at = 0; at < rows.length;) {
+      const cell = dataset.cellOf(rows[at]!);
+      const sun = dataset.suns.over(cell, sampleMs);
+      const usedSun = mayNightBeShade && !sun.isUp ? { ...sun, isUp: true } : sun;
+      at = fillStatesInCell(cell, usedSun, rows, states, at);
+    }
+    return states;
   }
 
   private isClosed(row: number): boolean {

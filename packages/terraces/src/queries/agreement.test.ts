@@ -1,11 +1,19 @@
-import { floorToSample, HORIZON_BINS, instantOf, SAMPLE_MS, shadeIntervals } from '@sunny/sun';
+import {
+  addDays,
+  daylight,
+  floorToSample,
+  HORIZON_BINS,
+  instantOf,
+  SAMPLE_MS,
+  shadeIntervals,
+} from '@sunny/sun';
 import { stateUntil, sunIntervals, sunPosition, sunStateAt, wallClock } from '@sunny/sun';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { box, filters, moment, place, placeOnEarth, town } from '../../test/arbitraries';
 import { boxHolds, DEFAULT_FILTERS, distanceBetween, findNearby, listInView } from '..';
 import { Moment, openState } from '..';
-import { makeDataset, makeTerrace } from '../testing';
+import { flatHorizon, makeDataset, makeTerrace } from '../testing';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -101,6 +109,32 @@ test('pins are right through a whole day, sunrise and sunset included, in any or
       rows.map((row) => sunStateAt(dataset.terraceAt(row), atMs)),
     );
   }
+});
+
+test('pins and Nearby are right while the edge of the night crosses the town', () => {
+  const terraces = fc
+    .sample(place, { seed: 6, numRuns: 40 })
+    .map((where, at) =>
+      makeTerrace({ id: `${at}`, ...where, horizon: flatHorizon([0, 0.5, 20][at % 3]) }),
+    );
+  const dataset = makeDataset(terraces);
+  const rows = [...terraces.keys()];
+  let crossings = 0;
+  for (let day = 0; day < 120; day++) {
+    const { startMs, endMs } = daylight(terraces[0], addDays('2027-01-01', day));
+    for (const atMs of [startMs - SAMPLE_MS, startMs, endMs - SAMPLE_MS, endMs]) {
+      const states = dataset.all().map((terrace) => sunStateAt(terrace, atMs));
+      if (states.includes('night') && states.includes('shade')) crossings++;
+      expect(new Moment(dataset, atMs).statesOf(rows)).toEqual(states);
+      for (const mode of ['sun', 'shade']) {
+        const query = { from: terraces[0], atMs, filters: { ...DEFAULT_FILTERS, mode } };
+        const all = bruteForce(terraces, query.from, atMs, query.filters);
+        const nearest = all.filter(({ distanceM }) => distanceM <= 3000).slice(0, 3);
+        expect(findNearby(dataset, query).matches ?? []).toEqual(nearest);
+      }
+    }
+  }
+  expect(crossings).toBeGreaterThan(10);
 });
 
 test('Nearby equals brute force', () => {
