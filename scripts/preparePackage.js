@@ -1,6 +1,7 @@
 // Fills dist/ with what the package ships: the command and the web app, without a dataset.
 import fs from 'node:fs';
 import { bundleCli } from './bundleCli.js';
+import { collectLicences } from './collectLicences.js';
 import { exportWebApp } from './exportWebApp.js';
 import { inRoot } from './root.js';
 
@@ -12,4 +13,5 @@ if (process.env.npm_package_resolved) {
     fs.rmSync(inRoot(target), { recursive: true, force: true });
     fs.cpSync(source, inRoot(target), { recursive: true });
   }
+  fs.writeFileSync(inRoot('dist/third-party-licences.txt'), collectLicences());
 }
