@@ -11,7 +11,7 @@ import { estimatedSeats } from './seating/estimatedSeats';
 import { mappedSeats } from './seating/mappedSeats';
 
 export interface SurveyRequest extends LatLon {
-  /** Where a source says that the seats are. Seating that is all indoors is set aside. */
+  /** Where a source says that the seats are. Seating that is indoors is set aside. */
   seating?: { kind: 'permit' | 'mapped'; geometry: Geometry } | undefined;
 }
 

@@ -6,13 +6,16 @@ import { partsOf } from '../geometry/partsOf';
 import type { Scene } from '../Scene';
 import type { Seat } from './seat';
 
-const SEAT_COUNT = 201;
-/** Bounds the work on a sliver or on an area that is nearly all indoors. */
+/** More seats than this gain under a tenth of a minute a day. */
+const SEAT_COUNT = 127;
+/** Less than this outdoors is a building's own outline, drawn a little differently. */
+const SMALLEST_OUTDOOR_SHARE = 0.05;
+/** Bounds the work on an area that fills almost none of its box. */
 const MOST_TRIES = 40_000;
 /** The plastic number's steps spread any run of points evenly over a square. */
 const [STEP_X, STEP_Y] = [0.7548776662466927, 0.5698402909980532];
 
-/** Seats spread evenly over the outdoor part of mapped seating; none if it is all indoors. */
+/** Seats spread evenly over the outdoor part of mapped seating; none if it is indoors. */
 export function mappedSeats(scene: Scene, geometry: Geometry): Seat[] {
   const { points, lines, polygons } = partsOf(geometry);
   const places = placesInAreas(scene, polygons);
@@ -34,7 +37,9 @@ function placesInAreas(scene: Scene, polygons: Position[][][]): LatLon[] {
 
   // Each part is tried in its own box, at the same density, so parts far apart cost nothing extra.
   const places: LatLon[] = [];
+  let indoorCount = 0;
   for (let round = 1; round <= MOST_TRIES && places.length < SEAT_COUNT; round++) {
+    if (indoorCount * SMALLEST_OUTDOOR_SHARE > SEAT_COUNT) return [];
     areas.forEach((area, index) => {
       if (area.tries + 0.5 > (round * area.boxM2) / totalBoxM2) return;
       area.tries++;
@@ -44,7 +49,8 @@ function placesInAreas(scene: Scene, polygons: Position[][][]): LatLon[] {
       if (!area.outline.contains(x, y)) return;
       if (areas.findIndex(({ outline }) => outline.contains(x, y)) !== index) return;
       const place = frame.placeAt(x, y);
-      if (!scene.isIndoors(place)) places.push(place);
+      if (scene.isIndoors(place)) indoorCount++;
+      else places.push(place);
     });
   }
   return places;
@@ -75,8 +81,11 @@ function placesAlong(lines: Position[][]): LatLon[] {
     }),
   );
   const totalM = legs.reduce((sum, leg) => sum + leg.lengthM, 0);
+  let owed = 0.5;
   return legs.flatMap(({ frame, x, y, lengthM }) => {
-    const count = Math.round((SEAT_COUNT * lengthM) / totalM);
+    owed += (SEAT_COUNT * lengthM) / totalM;
+    const count = Math.floor(owed);
+    owed -= count;
     return Array.from({ length: count }, (_, i) =>
       frame.placeAt((x * (i + 0.5)) / count, (y * (i + 0.5)) / count),
     );
