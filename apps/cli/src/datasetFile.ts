@@ -13,15 +13,21 @@ export function namingFile<Result>(file: string, work: () => Result): Result {
   }
 }
 
-/** Cells are decoded on first use, so this decodes them all: damage shows before any output. */
-export async function readDataset(file: string): Promise<{ dataset: Dataset; json: unknown }> {
+/** Opens a dataset and asks it something. Only the cells that the query touches are decoded. */
+export async function queryDataset<Result>(
+  file: string,
+  query: (dataset: Dataset, json: unknown) => Result,
+): Promise<Result> {
   const json = await readJsonFile(file);
-  return namingFile(file, () => {
-    const dataset = openDataset(json);
+  return namingFile(file, () => query(openDataset(json), json));
+}
+
+/** Decodes every cell, so that damage shows before there is any output. */
+export const readDataset = (file: string) =>
+  queryDataset(file, (dataset, json) => {
     dataset.all();
     return { dataset, json };
   });
-}
 
 export const isDataset = (file: string) => readDataset(file).then(Boolean, () => false);
 

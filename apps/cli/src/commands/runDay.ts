@@ -1,6 +1,12 @@
-import { isDateKey, sunIntervals, type DateKey } from '@sunny/sun';
-import type { Terrace } from '@sunny/terraces';
-import { readDataset } from '../datasetFile';
+import {
+  intervalsWhere,
+  isDateKey,
+  sunIntervals,
+  type DateKey,
+  type SunInterval,
+} from '@sunny/sun';
+import { Moment, type Dataset, type Terrace } from '@sunny/terraces';
+import { queryDataset, readDataset } from '../datasetFile';
 import { printLines } from '../printLines';
 import { UserError } from '../UserError';
 
@@ -8,21 +14,22 @@ export async function runDay(file: string, { date, id }: { date: string; id?: st
   if (!isDateKey(date)) {
     throw new UserError(`--date must be a real date in the form YYYY-MM-DD, not "${date}".`);
   }
-  const { dataset } = await readDataset(file);
-  if (id === undefined) return printLines(dayLines(dataset.all(), date));
+  if (id === undefined) return printLines(allLines((await readDataset(file)).dataset, date));
 
-  const terrace = dataset.byId(id);
+  const terrace = await queryDataset(file, (dataset) => dataset.byId(id));
   if (!terrace) throw new UserError(`${file} has no terrace with the id "${id}".`);
-  return printLines(dayLines([terrace], date));
+  console.log(lineOf(terrace, sunIntervals(terrace, date)));
 }
 
-function* dayLines(terraces: readonly Terrace[], date: DateKey) {
-  for (const terrace of terraces) {
-    const intervals = sunIntervals(terrace, date).map(({ start, end, minutes }) => ({
-      start,
-      end,
-      minutes,
-    }));
-    yield JSON.stringify({ id: terrace.id, name: terrace.name, intervals });
+/** Judged as the map's pins are, which share one sun position among neighbours. */
+function* allLines(dataset: Dataset, date: DateKey) {
+  for (const [row, terrace] of dataset.all().entries()) {
+    const isSunny = (sampleMs: number) => new Moment(dataset, sampleMs).stateOf(row) === 'sunny';
+    yield lineOf(terrace, intervalsWhere(date, isSunny));
   }
+}
+
+function lineOf({ id, name }: Terrace, intervals: SunInterval[]): string {
+  const plain = intervals.map(({ start, end, minutes }) => ({ start, end, minutes }));
+  return JSON.stringify({ id, name, intervals: plain });
 }
