@@ -13,6 +13,7 @@ const GATES = {
   axios: ['apps/mobile/src/services/getJson.ts', 'apps/cli/src/download/http/send.ts'],
   '@react-native-async-storage/async-storage': ['apps/mobile/src/services/storage.ts'],
   'react-native-geolocation-service': ['apps/mobile/src/services/location.ts'],
+  'react-native-permissions': ['apps/mobile/src/services/location.ts'],
 };
 const CLOCKS = ['apps/mobile/src/services/clock.ts', 'apps/cli/src/clock.ts'];
 

@@ -10,5 +10,10 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props) {
   const { colors } = useTheme();
-  return <NativeText {...rest} style={[typography[variant], { color: colors[tone] }, style]} />;
+  return (
+    <NativeText
+      {...rest}
+      style={[typography[variant], { color: colors[tone], minWidth: 0 }, style]}
+    />
+  );
 }

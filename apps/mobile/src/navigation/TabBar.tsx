@@ -57,6 +57,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, minWidth: 'auto', alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  tab: {
+    flex: 1,
+    minWidth: 'auto',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+  },
   open: { fontWeight: '700' },
 });

@@ -19,9 +19,9 @@ export function LiveMap({ insets, selectedId }: Pick<TerraceMapProps, 'insets' |
   const { reportMapUnavailable } = useLayout();
   const filters = useAppSelector((state) => state.filters);
   const target = useAppSelector((state) => state.view.target);
-  const [atStart] = useState(() => {
+  const [initialCamera] = useState(() => {
     const { mapCenter, zoom } = store.getState().view;
-    return { camera: { center: mapCenter, zoom }, target };
+    return { center: mapCenter, zoom };
   });
   const onSettled = useCallback<TerraceMapProps['onSettled']>(
     (view) => void dispatch(mapMoved(view)),
@@ -35,9 +35,8 @@ export function LiveMap({ insets, selectedId }: Pick<TerraceMapProps, 'insets' |
     <TerraceMap
       atMs={atMs}
       filters={filters}
-      initialCamera={atStart.camera}
-      // A target from before this map was drawn is part of its first camera already.
-      target={target === atStart.target ? null : target}
+      initialCamera={initialCamera}
+      target={target}
       userPosition={position}
       selectedId={selectedId}
       insets={insets}

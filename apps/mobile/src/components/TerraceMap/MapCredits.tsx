@@ -11,9 +11,6 @@ const CREDITS = [
   { name: '© OpenStreetMap', url: 'https://www.openstreetmap.org/copyright' },
 ];
 
-/** WCAG's least target size. Anything larger would take taps that are meant for pins. */
-const TARGET_SIZE = 24;
-
 /** The credits that the tiles' licences ask for, `bottom` points above the map's lower edge. */
 export const MapCredits = memo(function MapCredits({ bottom }: { bottom: number }) {
   const { colors } = useTheme();
@@ -36,11 +33,12 @@ const styles = StyleSheet.create({
   credits: { position: 'absolute', left: space.sm, flexDirection: 'row' },
   ground: {
     position: 'absolute',
-    inset: 0,
-    marginVertical: 4,
+    insetInline: 0,
+    bottom: space.xs,
+    height: 16,
     borderRadius: radius.sm,
     opacity: 0.85,
   },
-  link: { minHeight: TARGET_SIZE, justifyContent: 'center', paddingHorizontal: space.xs },
+  link: { justifyContent: 'flex-end', paddingHorizontal: space.xs, paddingBottom: 5 },
   text: { fontSize: 10, lineHeight: 14 },
 });

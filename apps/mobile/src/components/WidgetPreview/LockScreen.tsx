@@ -20,7 +20,7 @@ export function LockScreen({ entry, place }: PreviewProps) {
           <Text
             variant="label"
             tone="onNight"
-            numberOfLines={row ? 1 : undefined}
+            numberOfLines={row ? 2 : undefined}
             style={styles.rest}
           >
             {row?.name ?? entry.headline}

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { radius, space } from '../../theme/tokens';
+import { NoPressAfterDrag } from './NoPressAfterDrag';
 
 const REMOVE_FROM = 96;
 
@@ -31,7 +32,7 @@ export function SwipeToRemove({
         </View>
       )}
     >
-      {children}
+      <NoPressAfterDrag>{children}</NoPressAfterDrag>
     </Swipeable>
   );
 }

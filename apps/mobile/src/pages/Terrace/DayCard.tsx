@@ -1,5 +1,5 @@
-import { sunIntervals } from '@sunny/sun';
-import { closedSpans, type Terrace } from '@sunny/terraces';
+import { intervalsWhere, sunIntervals, sunStateAt } from '@sunny/sun';
+import { closedSpans, openState, type Terrace } from '@sunny/terraces';
 import { bestHours, type Forecast } from '@sunny/weather';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,11 +21,12 @@ export function DayCard({ terrace, forecast }: { terrace: Terrace; forecast: For
   const strings = useStrings();
   const { atMs, date } = useMoment();
   const { lines, closed, best } = useMemo(() => {
-    const intervals = sunIntervals(terrace, date);
+    const canSitInSun = (sampleMs: number) =>
+      sunStateAt(terrace, sampleMs) === 'sunny' && openState(terrace, sampleMs) !== 'closed';
     return {
-      lines: describeIntervals(intervals, strings),
+      lines: describeIntervals(sunIntervals(terrace, date), strings),
       closed: closedSpans(terrace, date),
-      best: forecast ? bestHours(intervals, forecast) : [],
+      best: bestHours(intervalsWhere(date, canSitInSun), forecast),
     };
   }, [terrace, date, forecast, strings]);
   const closedLine =

@@ -1,0 +1,149 @@
+import {
+  button,
+  clipboardText,
+  denyLocation,
+  part,
+  radio,
+  rowLines,
+  rowNames,
+  rows,
+  slideTo,
+  tab,
+  text,
+  tickBox,
+  title,
+} from '../support/actions';
+import { drawnPins, mapCamera } from '../support/mapPins';
+import { expect, test } from '../support/townTest';
+
+test('finds two hours of sun from 17:00 tomorrow and shares it', async ({ page, open }) => {
+  await open('2027-06-21 12:00');
+  await radio(page, 'Tomorrow').click();
+  await slideTo(page, '17:00');
+  await button(page, 'Sunny near me').click();
+  await expect.poll(() => rowNames(page)).toEqual(['Zonzijde', 'Korte Pret', 'Avondkade']);
+  await button(page, 'Filters').click();
+  await radio(page, '2 h').click();
+  await button(page, 'Done').click();
+  await expect(tickBox(page, '2 h or more')).toBeChecked();
+  await expect.poll(() => rowNames(page)).not.toContain('Korte Pret');
+
+  await rows(page).filter({ hasText: 'Avondkade' }).click();
+  await button(page, 'Share').click();
+  await expect(text(page, 'Link copied')).toBeVisible();
+  const [words, link] = (await clipboardText(page)).split('\n');
+  expect(words).toMatch(/^Avondkade, sun 14:\d\d–20:\d\d tomorrow$/);
+
+  const friend = await page.context().newPage();
+  await friend.goto(link!);
+  await expect(title(friend)).toHaveText('Avondkade');
+  await expect(part(friend, 'terrace-state')).toContainText(
+    /In the sun until 20:\d\dTomorrow at 17:00/,
+  );
+});
+
+test('finds shade at 14:00', async ({ page, open }) => {
+  await open('2027-06-21 09:00');
+  await slideTo(page, '14:00');
+  await radio(page, 'Shade').click();
+  await expect
+    .poll(async () =>
+      (await drawnPins(page))
+        .filter((pin) => pin.isEmphasised)
+        .map((pin) => `${pin.terraceId} ${pin.state}`)
+        .sort(),
+    )
+    .toEqual(['avondkade shade', 'ochtendhof shade', 'steegje shade']);
+  await button(page, 'Shade near me').click();
+  await expect.poll(() => rowNames(page)).toEqual(['Steegje', 'Ochtendhof', 'Avondkade']);
+  expect((await rowLines(page))[2]).toContainEqual(expect.stringMatching(/^shade until 14:\d\d$/));
+});
+
+test('plans another town with location denied', async ({ page, open }) => {
+  await denyLocation(page);
+  await open('2027-06-21 15:00');
+  await page.getByRole('searchbox').fill('utrecht');
+  await button(page, 'Utrecht 2 terraces').click();
+  await expect.poll(async () => (await mapCamera(page)).lat).toBeCloseTo(52.09, 2);
+  await button(page, 'List the terraces in view').click();
+  await expect(rows(page)).toHaveCount(2);
+  await radio(page, 'Longest sun').click();
+  await expect.poll(() => rowNames(page)).toEqual(['Werfkelder', 'Domzicht']);
+
+  await rows(page).filter({ hasText: 'Domzicht' }).click();
+  await button(page, /^Werfkelder 3 min walk/).click();
+  await expect(title(page)).toHaveText('Werfkelder');
+});
+
+test('an empty list names the filter that emptied it', async ({ page, open }) => {
+  await open('2027-06-21 16:00', '?page=filters');
+  await tickBox(page, 'Restaurant').click();
+  await button(page, 'Done').click();
+  await button(page, 'Sunny near me').click();
+  await expect(text(page, 'No sun on terraces near you at this time')).toBeVisible();
+  await expect(text(page, 'Hidden by “Restaurant”.')).toBeVisible();
+  await button(page, 'Turn off “Restaurant”').click();
+  await expect(rows(page)).toHaveCount(3);
+});
+
+test('a terrace warns when it closes before the sun leaves, and names its best hours', async ({
+  page,
+  open,
+}) => {
+  await open('2027-06-21 16:00', '?terrace=vroeg-dicht');
+  await expect(text(page, 'Closes at 17:30, before the sun leaves')).toBeVisible();
+  await expect(text(page, '19°, mostly clear · wind 12 km/h · 10% rain')).toBeVisible();
+  await expect(text(page, 'Best hours 09:00–10:00, 14:00–17:30')).toBeVisible();
+  await slideTo(page, '18:00');
+  await expect(text(page, 'Closed at this time')).toBeVisible();
+});
+
+test('a search that finds nothing leaves the map where it is', async ({ page, open }) => {
+  await open('2027-06-21 12:00');
+  await button(page, 'Go to my position').click();
+  const before = await mapCamera(page);
+  await page.getByRole('searchbox').fill('Nergenshuizen');
+  await expect(text(page, 'No place found')).toBeVisible();
+  await page.keyboard.press('Enter');
+  expect(await mapCamera(page)).toMatchObject({
+    lat: expect.closeTo(before.lat, 3),
+    lon: expect.closeTo(before.lon, 3),
+  });
+});
+
+test.describe('on a Dutch phone', () => {
+  test.use({ locale: 'nl-NL' });
+
+  test('the main flow is in Dutch, until the setting says otherwise', async ({ page, open }) => {
+    await open('2027-06-21 16:00');
+    await expect(page.locator('html')).toHaveAttribute('lang', 'nl');
+    await button(page, 'Zon in de buurt').click();
+    await rows(page)
+      .filter({ hasText: /Zonzijde.*zon tot 22:/ })
+      .click();
+    await expect(text(page, 'Bomen, luifels en parasols tellen niet mee.')).toBeVisible();
+    for (const name of ['Toevoegen aan favorieten', 'Terug', 'Terug'])
+      await button(page, name).click();
+    await tab(page, 'Favorieten').click();
+    await expect(rows(page)).toContainText(['In de zon']);
+    await tab(page, 'Instellingen').click();
+    await radio(page, 'English').click();
+    await expect(title(page)).toHaveText('Settings');
+    await page.reload();
+    await expect(title(page)).toHaveText('Settings');
+  });
+});
+
+for (const timezoneId of ['America/New_York', 'Asia/Tokyo']) {
+  test.describe(`on a phone in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('times are Amsterdam’s, and say so', async ({ page, open }) => {
+      await open('2027-06-21 13:30', '?terrace=het-raam');
+      await expect(part(page, 'terrace-state')).toContainText(
+        'In the sun until 14:25Today at 13:3',
+      );
+      await expect(text(page, 'Amsterdam time')).toBeVisible();
+    });
+  });
+}

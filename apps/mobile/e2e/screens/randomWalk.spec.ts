@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+import fc from 'fast-check';
+import { button, catchLinks, tab } from '../support/actions';
+import { waitForPins } from '../support/mapPins';
+import { watchRequests } from '../support/privacy';
+import { ODD_NAMES } from '../support/town';
+import { expect, test } from '../support/townTest';
+
+const ACTIONS = 2000;
+const ROUNDS = 5;
+const TYPED = [
+  'zon',
+  'Utrecht',
+  'Oudegracht',
+  'Amsterdam',
+  "'t smalle",
+  ODD_NAMES.markup,
+  'x'.repeat(300),
+  '',
+];
+
+/** One of the controls that a finger could reach now, or nothing at a dead end. */
+const pickControl = (page: Page, choice: number) =>
+  page.evaluate((choice) => {
+    const selector = 'button, input, canvas, [tabindex="0"][role]';
+    const reachable = [...document.querySelectorAll<HTMLElement>(selector)].flatMap((control) => {
+      const { left, top, width, height } = control.getBoundingClientRect();
+      const [x, y] = [left + width / 2, top + height / 2];
+      const kind = control instanceof HTMLInputElement ? control.type : control.localName;
+      return width > 0 && control.contains(document.elementFromPoint(x, y))
+        ? [{ kind, x, y, left, width }]
+        : [];
+    });
+    const hasCrashed = /Something went wrong|Er ging iets mis/.test(document.body.textContent);
+    return { control: reachable[choice % reachable.length], hasCrashed };
+  }, choice);
+
+async function act(page: Page, [kindOfAction, choice, amount]: [number, number, number]) {
+  const { control, hasCrashed } = await pickControl(page, choice);
+  expect(hasCrashed).toBe(false);
+  if (!control)
+    return expect
+      .poll(async () => (await pickControl(page, 0)).control, 'no dead end')
+      .toBeDefined();
+
+  const { kind, x, y, left, width } = control;
+  const share = (amount % 1000) / 1000;
+  if (kindOfAction % 100 < 10) {
+    await page.mouse.move(x, y);
+    await page.mouse.wheel(0, 1200 * share - 500);
+  } else if (kind === 'range' || kind === 'canvas') {
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(left + width * share, y);
+    await page.mouse.up();
+  } else {
+    await page.mouse.click(x, y);
+    if (kind === 'text') await page.keyboard.insertText(TYPED[amount % TYPED.length]!);
+  }
+}
+
+/** Returns to the English map by the app's own controls, which shows that there is always a way back. */
+async function goHome(page: Page) {
+  const back = button(page, /^(Back|Terug)$/);
+  await expect(async () => {
+    while (await back.count()) await back.click({ timeout: 2000 });
+    await page.getByRole('tab').last().click({ timeout: 2000 });
+  }).toPass();
+  await page.getByRole('radio', { name: 'English' }).click();
+  await tab(page, 'Map').click();
+  await page.getByRole('searchbox').fill('Amsterdam');
+  await page.keyboard.press('Enter');
+}
+
+test('a random walk meets no error, dead end, leak or steady growth in memory', async ({
+  page,
+  open,
+  townUrl,
+  standIns,
+}) => {
+  test.setTimeout(20 * 60_000);
+  const opened = await catchLinks(page);
+  const requests = watchRequests(page, { app: townUrl, services: standIns.url });
+
+  await open('2027-06-21 11:00');
+  await waitForPins(page);
+
+  const devTools = await page.context().newCDPSession(page);
+  const draw = fc.noBias(fc.nat());
+  const steps = fc.sample(fc.tuple(draw, draw, draw), { seed: 2027, numRuns: ACTIONS });
+  const heapsMb = [];
+  while (steps.length > 0) {
+    for (const step of steps.splice(0, ACTIONS / ROUNDS)) await act(page, step);
+    await goHome(page);
+    await devTools.send('HeapProfiler.collectGarbage');
+    heapsMb.push((await devTools.send('Runtime.getHeapUsage')).usedSize / 1e6);
+  }
+
+  console.log(
+    `Heap after each ${ACTIONS / ROUNDS} actions: ${heapsMb.map((mb) => mb.toFixed(1)).join(', ')} MB`,
+  );
+
+  expect(await requests.leaks(opened)).toEqual([]);
+  // The first rounds load screens and compile code. After that, the heap must level off.
+  expect(heapsMb.at(-1)).toBeLessThan(heapsMb.at(-3)! * 1.1);
+});

@@ -1,0 +1,50 @@
+import { expect, type Page } from '@playwright/test';
+import { button, part, rows, slideTo, tab, text } from './actions';
+import { waitForPins } from './mapPins';
+
+/** Goes through every screen of an app opened on a June morning, and pauses on each. */
+export async function tourScreens(page: Page, inspect: (screen: string) => Promise<void>) {
+  await waitForPins(page);
+  await expect(part(page, 'cloud-badge')).toBeVisible();
+  await inspect('map');
+  await tab(page, 'Favourites').click();
+  await inspect('no favourites');
+  await tab(page, 'Map').click();
+
+  for (const name of ['Lang', 'Quoted', 'Vroeg']) {
+    await page.getByRole('searchbox').fill(name);
+    const result = page.getByRole('group', { name: 'Search results' }).getByRole('button').first();
+    await result.waitFor();
+    await inspect(`search for ${name}`);
+    await result.click();
+    await button(page, 'Add to favourites').click();
+    await inspect(`terrace ${name}`);
+    await button(page, 'Back').click();
+  }
+
+  await button(page, 'Sunny near me').click();
+  await expect(rows(page).first()).toBeAttached();
+  await inspect('nearby');
+  await button(page, 'Filters').first().click();
+  await inspect('filters');
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  if (await button(page, 'List the terraces in view').count()) {
+    await button(page, 'List the terraces in view').click();
+    await inspect('list');
+    await button(page, 'Back').click();
+  }
+
+  await slideTo(page, '23:00');
+  await button(page, 'Sunny near me').click();
+  await expect(text(page, 'The sun is down')).toBeVisible();
+  await inspect('nearby at night');
+  await button(page, 'Back').click();
+
+  await tab(page, 'Favourites').click();
+  await button(page, 'Remove Vroeg Dicht').click();
+  await inspect('favourites with a toast');
+  await button(page, 'Dismiss').click();
+  await tab(page, 'Settings').click();
+  await inspect('settings');
+}
