@@ -4,7 +4,7 @@ import { darkColors, lightColors } from '../src/theme/tokens';
 import { button, radio, slideTo, tab, title } from './support/actions';
 import { clusters, drawnPins, mapCamera, moveMap, pinStates } from './support/mapPins';
 import { readMap, waitForPins } from './support/mapPins';
-import { CENTRE, DEVICE } from './support/town';
+import { CENTRE, DEVICE, UTRECHT } from './support/town';
 import { expect, test } from './support/townTest';
 
 const NOON = '2027-06-21 13:00';
@@ -102,6 +102,37 @@ test('a click beside a dot opens it, and the way back finds the map as it was', 
   await tab(page, 'Settings').click();
   await tab(page, 'Map').click();
   await expect.poll(() => pinOf(page, 'steegje')).toEqual(pin);
+});
+
+test('a place chosen while another page hides the map has its pins on the way back', async ({
+  page,
+  open,
+}) => {
+  await open(NOON);
+  await waitForPins(page);
+  await button(page, 'List the terraces in view').click();
+  await page.getByRole('searchbox').fill('Oudegracht');
+  await button(page, /^Oudegracht 99/).click();
+  await expect.poll(async () => (await mapCamera(page)).lat).toBeCloseTo(UTRECHT.lat);
+  await button(page, 'Back').click();
+  await expectColour(page, await pinOf(page, 'domzicht'), lightColors.sun);
+});
+
+test('a map that starts behind a linked page, or is resized, fills its place', async ({
+  page,
+  open,
+}) => {
+  const size = () =>
+    readMap(page, (map) => {
+      const [canvas, place] = [map.getCanvas(), map.getContainer()];
+      return { width: canvas.clientWidth, gap: place.clientHeight - canvas.clientHeight };
+    });
+  await open(NOON, '?terrace=zonzijde');
+  await size();
+  await button(page, 'Back').click();
+  await expect.poll(size).toEqual({ width: 390, gap: 0 });
+  await page.setViewportSize({ width: 500, height: 700 });
+  await expect.poll(size).toEqual({ width: 500, gap: 0 });
 });
 
 test('zoomed out, clusters count sun or shade, pass axe, and zoom in on a click', async ({

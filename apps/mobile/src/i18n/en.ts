@@ -4,7 +4,7 @@ type Day = 'today' | 'tomorrow';
 
 const states = { sunny: 'in the sun', shade: 'in the shade', night: 'the sun is down' };
 const days = { today: 'Today', tomorrow: 'Tomorrow' };
-const count = (n: number) => n.toLocaleString('en-GB');
+const count = new Intl.NumberFormat('en-GB').format;
 const terraces = (n: number) => (n === 1 ? '1 terrace' : `${count(n)} terraces`);
 
 export const en = {

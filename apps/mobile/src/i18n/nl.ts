@@ -4,7 +4,7 @@ import type { Strings } from './en';
 const states = { sunny: 'in de zon', shade: 'in de schaduw', night: 'de zon is onder' };
 const days = { today: 'Vandaag', tomorrow: 'Morgen' };
 const inSentence = { today: 'vandaag', tomorrow: 'morgen' };
-const count = (n: number) => n.toLocaleString('nl-NL');
+const count = new Intl.NumberFormat('nl-NL').format;
 const terraces = (n: number) => (n === 1 ? '1 terras' : `${count(n)} terrassen`);
 
 export const nl: Strings = {
@@ -121,7 +121,7 @@ export const nl: Strings = {
     modes: { sun: 'Zon', shade: 'Schaduw' },
     stayLabel: { sun: 'Zon voor minstens', shade: 'Schaduw voor minstens' },
     anyStay: 'Alles',
-    stay: (duration) => `Min. ${duration}`,
+    stay: (duration) => `${duration}+`,
     kindLabel: 'Alleen deze soorten zaken',
     openOnly: 'Alleen open',
     openOnlyHint: 'Slaat zaken over die zeker dicht zijn. Onbekende tijden tellen als open.',

@@ -2,6 +2,7 @@ import type { Map, StyleSpecification, VectorTileSource } from 'maplibre-gl';
 import { ZOOM_RANGE } from '../cameraLimits';
 import { SOURCES } from '../style/sources';
 import type { Camera } from '../../../types/view';
+import { followSize } from './followSize';
 import type { MapLibre } from './loadMapLibre';
 
 /** A flat, north-up map. It throws where the browser has no WebGL. */
@@ -22,6 +23,7 @@ export function createMap(
     touchPitch: false,
     renderWorldCopies: false,
     attributionControl: false,
+    trackResize: false,
     // Enlarging the deepest tiles takes fewer draw calls than cutting them into smaller ones.
     zoomLevelsToOverscale: undefined,
     // The style is bundled, and a test validates it.
@@ -29,6 +31,7 @@ export function createMap(
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
+  followSize(map);
 
   // A missing tile leaves the plain ground, as it should offline. Any other error is a fault.
   map.on('error', (event) => {

@@ -1,7 +1,7 @@
 import type { LatLon } from '@sunny/sun';
 import type { Bbox } from '@sunny/terraces';
 import type { Map, MapMouseEvent } from 'maplibre-gl';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { MapView } from '../../../types/view';
 
 interface Handlers {
@@ -24,9 +24,11 @@ function viewOf(map: Map): MapView {
 
 /** Reports the map's view, also once at the start, and what the pointer does on it. */
 export function useMapEvents(map: Map | undefined, handlers: Handlers) {
+  const hasSize = useRef(false);
   const report = useEffectEvent((shown: Map, isSettled: boolean) => {
-    // Behind another page the map has no size, and MapLibre makes one up.
-    if (shown.getContainer().clientWidth === 0) return;
+    // A map made behind another page has no size yet, and MapLibre makes one up.
+    hasSize.current ||= shown.getContainer().clientWidth > 0;
+    if (!hasSize.current) return;
     const view = viewOf(shown);
     handlers.onMove(view.bounds, view.zoom);
     if (isSettled) handlers.onSettled(view);
