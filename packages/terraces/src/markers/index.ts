@@ -1,5 +1,5 @@
 export { colourMarkers } from './colourMarkers';
-export { layOutMarkers } from './layOutMarkers';
+export { layOutMarkers, PINS_FROM_ZOOM } from './layOutMarkers';
 export { areaCovers, markerAreaOf } from './markerArea';
 export { markerAt } from './markerAt';
 export { boundsAround, zoomShowing } from './mercator';

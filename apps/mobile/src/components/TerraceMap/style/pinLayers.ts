@@ -2,6 +2,7 @@ import type {
   CircleLayerSpecification,
   ExpressionSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import { PINS_FROM_ZOOM } from '@sunny/terraces';
 import type { Colors } from '../../../theme/tokens';
 import type { MapPalette } from './mapPalette';
 import { SOURCES } from './sources';
@@ -27,13 +28,15 @@ const byState = (sunny: string, shade: string, night: string): ExpressionSpecifi
   night,
 ];
 
-/** A size that is `streetPt` at street level, and smaller where pins crowd. */
+/** A size that is `streetPt` at street level, and smallest where pins crowd the most. */
 const scaled = (streetPt: number): ExpressionSpecification => [
   'interpolate',
   ['linear'],
   ['zoom'],
-  13,
-  streetPt * 0.55,
+  PINS_FROM_ZOOM - 0.5,
+  streetPt * 0.9,
+  PINS_FROM_ZOOM,
+  streetPt * 0.66,
   15,
   streetPt,
   18,
