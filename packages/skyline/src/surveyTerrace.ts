@@ -23,9 +23,9 @@ export type Survey =
     })
   | { dropped: 'noOutdoorSpace' };
 
-const KNOWN = { fan: new RayFan(720), sunnyShare: 0.5 };
-/** Guessed seats blur every edge by more than a degree, and a close call goes to shade. */
-const GUESSED = { fan: new RayFan(360), sunnyShare: 0.53 };
+const FINE_FAN = new RayFan(720);
+/** Guessed seats blur every edge by more than a degree anyway. */
+const COARSE_FAN = new RayFan(360);
 
 /** Where a venue's guests sit, and the horizon above which at least half of them have sun. */
 export function surveyTerrace(scene: Scene, venue: SurveyRequest): Survey {
@@ -36,12 +36,12 @@ export function surveyTerrace(scene: Scene, venue: SurveyRequest): Survey {
 
   const pin = centralSeat(scene, seats);
   const groundM = scene.groundAt(pin);
-  const { fan, sunnyShare } = position === 'estimated' ? GUESSED : KNOWN;
+  const fan = position === 'estimated' ? COARSE_FAN : FINE_FAN;
   const paths = SunPaths.at(pin.lat, fan.count);
   return {
     lat: pin.lat,
     lon: pin.lon,
-    horizon: fitHorizon(medianSkyline(scene, fan, seats, groundM, sunnyShare), paths),
+    horizon: fitHorizon(medianSkyline(scene, fan, seats, groundM), paths),
     position,
     heights: restsOnEstimates(scene, fan, pin, groundM) ? 'estimated' : 'measured',
   };

@@ -5,15 +5,14 @@ import type { RayFan } from './RayFan';
 import { SkylineCaster } from './SkylineCaster';
 
 /**
- * For each ray, the elevation in degrees above which the sun reaches at least `sunnyShare` of the
- * seats. Each seat counts `weight` times.
+ * For each ray, the elevation in degrees above which the sun reaches at least half of the seats.
+ * Each seat counts `weight` times.
  */
 export function medianSkyline(
   scene: Scene,
   fan: RayFan,
   seats: readonly Seat[],
   groundM: number,
-  sunnyShare: number,
 ): Float64Array {
   const caster = new SkylineCaster(scene, fan);
   const total = seats.reduce((sum, seat) => sum + seat.weight, 0);
@@ -27,6 +26,6 @@ export function medianSkyline(
   }
   return Float64Array.from({ length: fan.count }, (_, ray) => {
     const slopes = slopesByRay.subarray(ray * total, (ray + 1) * total).sort();
-    return Math.atan(slopes[Math.ceil(total * sunnyShare) - 1]!) / RADIANS_PER_DEGREE;
+    return Math.atan(slopes[(total - 1) >> 1]!) / RADIANS_PER_DEGREE;
   });
 }

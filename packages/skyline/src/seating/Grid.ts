@@ -52,7 +52,10 @@ export class Grid {
   }
 
   /** Visits points at most half a cell apart along the edges, with the edge's unit direction. */
-  trace({ edges, length }: Outline, visit: (x: number, y: number, dx: number, dy: number) => void) {
+  trace(
+    { edges, length }: Outline,
+    visit: (x: number, y: number, dx: number, dy: number, stepM: number) => void,
+  ) {
     for (let i = 0; i < length; i += 4) {
       const [ax, ay] = [edges[i]!, edges[i + 1]!];
       const lengthM = Math.sqrt((edges[i + 2]! - ax) ** 2 + (edges[i + 3]! - ay) ** 2);
@@ -62,7 +65,7 @@ export class Grid {
       const nearestM = -(ax * dx + ay * dy);
       const endM = Math.min(lengthM, nearestM + 1.5 * this.reachM);
       for (let atM = Math.max(stepM / 2, nearestM - 1.5 * this.reachM); atM < endM; atM += stepM) {
-        visit(ax + atM * dx, ay + atM * dy, dx, dy);
+        visit(ax + atM * dx, ay + atM * dy, dx, dy, stepM);
       }
     }
   }

@@ -1,7 +1,7 @@
 import { CELLS, SIDE, type Grid } from './Grid';
 
 /** Stands for any distance that the grid cannot tell. */
-export const FAR_M = 60;
+const FAR_M = 60;
 
 export interface DistanceField {
   metres: Float32Array;

@@ -6,7 +6,7 @@ import { seatTraits, type SeatTrait } from './seatTraits';
 import { SEAT_WEIGHTS } from './seatWeights';
 import { Surroundings } from './Surroundings';
 
-const SEAT_COUNT = 63;
+const SEAT_COUNT = 95;
 
 /** Each cell's place on a Z-shaped curve, on which cells that are close mostly stay close. */
 const CURVE_RANKS = Uint16Array.from({ length: CELLS }, (_, cell) => {

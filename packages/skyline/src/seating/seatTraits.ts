@@ -54,6 +54,8 @@ export function seatTraits({ grid, plan, spaceAt, frontage }: Surroundings) {
     inFrontWithRoom: (cell: number) => (fronts[cell] === IN_FRONT ? log(viewAt(cell)!.widthM) : 0),
     besideFrontage: (cell: number) => log(aside.metres[cell]!) * near(depthM(cell), 4),
     acrossTheStreet: (cell: number) => Math.min(1, depthM(cell) / (viewAt(cell)?.widthM ?? 1)),
+    landBeforeWall: (cell: number) => log(viewAt(cell)?.landM ?? 0),
+    atShortWall: (cell: number) => near(viewAt(cell)?.facade.lengthM ?? 0, 2),
     facingMainRoad: (cell: number) => (viewAt(cell)?.facesMainRoad ? 1 : 0),
     wallOnMainRoad: (cell: number) => (viewAt(cell)?.facesMainRoad ? near(wallM[cell]!, 2) : 0),
     cutOffFromStreets: (cell: number) => (spaceAt(cell)?.hasStreet ? 0 : 1),
