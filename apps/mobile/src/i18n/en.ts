@@ -86,7 +86,6 @@ export const en = {
     pinLabel: (name: string, state: SunState) => `${name}, ${states[state]}`,
     clusterLabel: (found: number, total: number, mode: 'sun' | 'shade') =>
       `${found} of ${terraces(total)} in the ${mode}`,
-    yourPosition: 'Your position',
     noWebGl: 'This browser cannot draw the map, because WebGL is off. The list works without it.',
     nearMe: { sun: 'Sunny near me', shade: 'Shade near me' },
     list: 'List the terraces in view',

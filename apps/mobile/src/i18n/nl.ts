@@ -83,7 +83,6 @@ export const nl: Strings = {
     pinLabel: (name, state) => `${name}, ${states[state]}`,
     clusterLabel: (found, total, mode) =>
       `${found} van ${terraces(total)} ${mode === 'sun' ? states.sunny : states.shade}`,
-    yourPosition: 'Jouw positie',
     noWebGl: 'Deze browser kan de kaart niet tekenen, omdat WebGL uit staat. De lijst werkt wel.',
     nearMe: { sun: 'Zon in de buurt', shade: 'Schaduw in de buurt' },
     list: 'Terrassen in beeld als lijst',

@@ -105,6 +105,7 @@ export function groundLayers(palette: MapPalette): LayerSpecification[] {
       minzoom: 13,
       paint: {
         'fill-color': palette.building,
+        'fill-antialias': false,
         'fill-opacity': ['interpolate', ['linear'], ['zoom'], 13, 0.4, 14, 1],
       },
     },
