@@ -9,7 +9,7 @@ const layoutFaults = (page: Page) =>
   page.evaluate(() => {
     const faults = [];
     const isShown = (element: Element) =>
-      element.checkVisibility({ opacityProperty: true }) &&
+      element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
       !element.closest('[aria-hidden=true], [data-testid=terrace-map]');
     const nameOf = (element: HTMLElement) => (element.ariaLabel ?? element.innerText).slice(0, 40);
 

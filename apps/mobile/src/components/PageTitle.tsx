@@ -1,25 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/tokens';
 import { Text } from './Text';
 
 interface Props {
   title: string;
   subtitle?: string;
+  /** A tab has no top bar, so its title needs the room. */
   isTab?: boolean;
 }
 
 export function PageTitle({ title, subtitle, isTab = false }: Props) {
-  const block = useRef<View>(null);
-  // Phones move the screen reader to a new page themselves; a browser leaves focus on the old one.
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS === 'web' && !isTab) block.current?.focus();
-    }, [isTab]),
-  );
   return (
-    <View ref={block} tabIndex={-1} style={[styles.block, isTab && styles.tab]}>
+    <View style={[styles.block, isTab && styles.tab]}>
       <Text variant="title" role="heading" aria-level={1}>
         {title}
       </Text>
@@ -32,7 +24,4 @@ export function PageTitle({ title, subtitle, isTab = false }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  block: { gap: 2, outlineWidth: 0, outlineStyle: 'solid' },
-  tab: { paddingTop: space.xl },
-});
+const styles = StyleSheet.create({ block: { gap: 2 }, tab: { paddingTop: space.xl } });

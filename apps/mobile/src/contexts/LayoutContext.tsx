@@ -2,7 +2,7 @@ import { createContext, useCallback, useContext, useMemo, useState, type ReactNo
 import { useWindowDimensions } from 'react-native';
 
 /** From this width in points, the pages sit beside the map. */
-const WIDE_FROM = 900;
+const WIDE_FROM = 800;
 
 interface Layout {
   /** Whether the map fills the Map tab, stands beside every page, or cannot be drawn. */

@@ -2,12 +2,13 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
+import { MapPane } from '../components/MapPane/MapPane';
 import { useStrings } from '../contexts/LanguageContext';
 import { useLayout } from '../contexts/LayoutContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { CrashPage } from '../pages/Crash/CrashPage';
 import { linking, stateOfLink } from './linking';
-import { MapBeside } from './MapBeside';
+
 import { Pages } from './Pages';
 
 const PANEL_WIDTH = 420;
@@ -36,7 +37,7 @@ export function Navigation() {
           <View style={isMapBeside ? [styles.panel, { borderColor: colors.line }] : styles.whole}>
             <Pages />
           </View>
-          {isMapBeside && <MapBeside />}
+          {isMapBeside && <MapPane />}
         </View>
       </NavigationContainer>
     </ErrorBoundary>

@@ -7,6 +7,7 @@ import { ListPage } from '../pages/List/ListPage';
 import { NearbyPage } from '../pages/Nearby/NearbyPage';
 import { TerracePage } from '../pages/Terrace/TerracePage';
 import type { StackRoutes } from '../types/routes';
+import { STACK_PRESENTATION, stackScene } from './scenes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -16,7 +17,10 @@ export function Pages() {
   const dataset = useDataset();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenLayout={stackScene}
+      screenOptions={{ headerShown: false, animation, presentation: STACK_PRESENTATION }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen
         name="Nearby"

@@ -1,21 +1,19 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { PropsWithChildren } from 'react';
 import { useStrings } from '../contexts/LanguageContext';
 import { FavouritesPage } from '../pages/Favourites/FavouritesPage';
 import { MapPage } from '../pages/Map/MapPage';
 import { SettingsPage } from '../pages/Settings/SettingsPage';
 import type { TabRoutes } from '../types/routes';
+import { tabScene } from './scenes';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
-const scene = ({ children }: PropsWithChildren) => <TabScene>{children}</TabScene>;
 
 export function Tabs() {
   const { tabs } = useStrings();
   return (
-    <Tab.Navigator tabBar={tabBar} screenLayout={scene} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={tabBar} screenLayout={tabScene} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapPage} options={{ title: tabs.map }} />
       <Tab.Screen
         name="Favourites"

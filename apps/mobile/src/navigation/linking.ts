@@ -32,8 +32,8 @@ export function stateOfLink(link: Link) {
   }
 }
 
-export function linkOfState(state: InitialState | undefined): Link {
-  const route = state && findFocusedRoute(state);
+function linkOfState(state: InitialState): Link {
+  const route = findFocusedRoute(state);
   if (route?.name === 'Terrace')
     return { page: 'terrace', ...(route.params as StackRoutes['Terrace']) };
   return { page: PAGES.find((page) => ROUTE_OF_PAGE[page] === route?.name) ?? 'map' };

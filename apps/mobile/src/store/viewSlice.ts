@@ -46,6 +46,9 @@ export const viewSlice = createSlice({
     mapMoved(view, { payload: { mapCenter, zoom, bounds } }: PayloadAction<MapView>) {
       Object.assign(view, { mapCenter, zoom, bounds });
     },
+    terraceMarked(view, { payload: terraceId }: PayloadAction<string | undefined>) {
+      view.markedId = terraceId;
+    },
     mapSentTo(view, { payload }: PayloadAction<Camera>) {
       const around = viewAround(payload);
       const key = (view.target?.key ?? 0) + 1;
@@ -63,4 +66,5 @@ export const {
   momentChosen,
   mapMoved,
   mapSentTo,
+  terraceMarked,
 } = viewSlice.actions;

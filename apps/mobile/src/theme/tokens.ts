@@ -46,8 +46,8 @@ export const darkColors: Colors = {
   shadeWash: '#2F3648',
   dayShade: '#8791A5',
   daylight: '#B9A468',
-  sky: '#2B4A6B',
-  skyline: '#12151F',
+  sky: '#1C3553',
+  skyline: '#667089',
   sunPath: '#FFC21A',
   page: '#12151F',
   card: '#1E2331',
@@ -68,5 +68,6 @@ export const TOUCH_SIZE = 44;
 
 export const shadow = {
   card: '0 1px 6px rgba(28, 33, 48, 0.07)',
-  floating: '0 2px 10px rgba(18, 21, 31, 0.18)',
+  // The pale ring shows only on a dark ground, where a shadow does not.
+  floating: '0 0 0 1px rgba(255, 255, 255, 0.14), 0 2px 10px rgba(18, 21, 31, 0.18)',
 } as const;

@@ -28,6 +28,8 @@ export interface Camera {
 export interface ViewState extends TimeChoice, MapView {
   /** Where the map was last asked to go. The key changes with each request. */
   target: (Camera & { key: number }) | null;
+  /** The terrace that was opened last, until a press on the map clears it. */
+  markedId?: string;
 }
 
 export interface Moment {

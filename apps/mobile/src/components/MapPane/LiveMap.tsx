@@ -5,12 +5,12 @@ import { useLayout } from '../../contexts/LayoutContext';
 import { useLocation } from '../../contexts/LocationContext';
 import { useMoment } from '../../hooks/useMoment';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
-import { mapMoved } from '../../store/viewSlice';
+import { mapMoved, terraceMarked } from '../../store/viewSlice';
 import { TerraceMap } from '../TerraceMap';
 import type { TerraceMapProps } from '../TerraceMap/types';
 
 /** The map, tied to the chosen time, the filters and the user's position. */
-export function LiveMap({ insets, selectedId }: Pick<TerraceMapProps, 'insets' | 'selectedId'>) {
+export function LiveMap({ insets }: Pick<TerraceMapProps, 'insets'>) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const store = useAppStore();
@@ -19,6 +19,7 @@ export function LiveMap({ insets, selectedId }: Pick<TerraceMapProps, 'insets' |
   const { reportMapUnavailable } = useLayout();
   const filters = useAppSelector((state) => state.filters);
   const target = useAppSelector((state) => state.view.target);
+  const selectedId = useAppSelector((state) => state.view.markedId);
   const [initialCamera] = useState(() => {
     const { mapCenter, zoom } = store.getState().view;
     return { center: mapCenter, zoom };
@@ -31,6 +32,10 @@ export function LiveMap({ insets, selectedId }: Pick<TerraceMapProps, 'insets' |
     (terraceId: string) => navigation.navigate('Terrace', { terraceId }, { pop: true }),
     [navigation],
   );
+  const onPressMap = useCallback(() => {
+    Keyboard.dismiss();
+    dispatch(terraceMarked());
+  }, [dispatch]);
   return (
     <TerraceMap
       atMs={atMs}
@@ -42,7 +47,7 @@ export function LiveMap({ insets, selectedId }: Pick<TerraceMapProps, 'insets' |
       insets={insets}
       onSettled={onSettled}
       onPressTerrace={onPressTerrace}
-      onPressMap={Keyboard.dismiss}
+      onPressMap={onPressMap}
       onUnavailable={reportMapUnavailable}
     />
   );

@@ -20,11 +20,12 @@ import { SunDial } from './SunDial';
 const TOP_CONTROLS_HEIGHT = 108;
 
 /** The map with its controls. Beside the pages it leaves search and filters to the list there. */
-export function MapPane({ selectedId }: { selectedId?: string }) {
+export function MapPane() {
   const navigation = useNavigation();
   const strings = useStrings();
   const { top: safeTop } = useSafeAreaInsets();
   const isWholePage = useLayout().map === 'page';
+  const [isSearching, setIsSearching] = useState(false);
   const [dockHeight, setDockHeight] = useState(0);
   const insets = useMemo(
     () =>
@@ -44,11 +45,11 @@ export function MapPane({ selectedId }: { selectedId?: string }) {
   );
   return (
     <View style={styles.pane}>
-      <LiveMap insets={insets} selectedId={selectedId} />
+      <LiveMap insets={insets} />
       <View style={[styles.controls, { paddingTop: safeTop + space.md }]}>
         <View style={[styles.top, !isWholePage && styles.corner]}>
           {isWholePage ? (
-            <PlaceSearch>
+            <PlaceSearch onSearching={setIsSearching}>
               <FilterChips />
               {signs}
             </PlaceSearch>
@@ -58,7 +59,7 @@ export function MapPane({ selectedId }: { selectedId?: string }) {
         </View>
         <View
           onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
-          style={[styles.dock, !isWholePage && styles.raised]}
+          style={[styles.dock, !isWholePage && styles.raised, isSearching && styles.away]}
         >
           <View style={styles.buttons}>
             {isWholePage ? (
@@ -93,10 +94,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.xs,
   },
-  top: { ...column, paddingHorizontal: space.md },
+  top: { ...column, paddingHorizontal: space.md, paddingBottom: space.xs },
   corner: { alignSelf: 'flex-end' },
   sky: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, pointerEvents: 'none' },
   dock: { ...column, minHeight: 180, padding: space.sm, paddingTop: 0, gap: space.md },
+  away: { display: 'none' },
   raised: { paddingBottom: 32 },
   buttons: {
     ...overMap,

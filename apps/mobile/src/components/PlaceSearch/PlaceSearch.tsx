@@ -9,15 +9,25 @@ import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 import { useSearchResults, type SearchResult } from './useSearchResults';
 
+interface Props {
+  children: ReactNode;
+  onSearching?: (isSearching: boolean) => void;
+}
+
 /** The search field with the filters button. While there is text, results stand in for the children. */
-export function PlaceSearch({ children }: { children: ReactNode }) {
+export function PlaceSearch({ children, onSearching }: Props) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const search = useSearchResults(text);
 
+  function type(next: string) {
+    setText(next);
+    onSearching?.(next.trim() !== '');
+  }
+
   function choose({ camera, terraceId }: SearchResult) {
-    setText('');
+    type('');
     Keyboard.dismiss();
     dispatch(mapSentTo(camera));
     if (terraceId) navigation.navigate('Terrace', { terraceId });
@@ -27,7 +37,7 @@ export function PlaceSearch({ children }: { children: ReactNode }) {
   return (
     <View style={styles.search}>
       <View style={styles.bar}>
-        <SearchField text={text} onChange={setText} onSubmit={() => first && choose(first)} />
+        <SearchField text={text} onChange={type} onSubmit={() => first && choose(first)} />
         <FiltersButton isFloating />
       </View>
       {text.trim() ? <SearchResults {...search} onChoose={choose} /> : children}

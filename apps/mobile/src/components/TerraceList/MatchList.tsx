@@ -1,6 +1,6 @@
 import type { Filters, ListResult } from '@sunny/terraces';
 import type { ReactElement } from 'react';
-import { CardList } from '../CardList';
+import { CardList } from '../CardList/CardList';
 import { MatchCard } from './MatchCard';
 
 interface Props {

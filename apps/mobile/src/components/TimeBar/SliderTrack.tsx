@@ -22,16 +22,18 @@ interface Props {
 export const SliderTrack = memo(function SliderTrack({ date, place, forecast }: Props) {
   const { colors } = useTheme();
   const id = useId();
+  // On a terrace's track grey means shade, so there cloud only dulls the sun.
+  const isTerrace = 'horizon' in place;
   const skyColors = {
     clear: colors.sun,
     partly: colors.sunVeiled,
-    cloudy: colors.shade,
-    unknown: 'horizon' in place ? colors.sun : colors.daylight,
+    cloudy: isTerrace ? colors.sunVeiled : colors.shade,
+    unknown: isTerrace ? colors.sun : colors.daylight,
   };
   const stops = Array.from({ length: STEPS + 1 }, (_, step) => {
     const atMs = instantOf(date, SLIDER.firstMinute + step * SLIDER.stepMinutes);
     if (!isSunUp(place, atMs)) return colors.night;
-    if ('horizon' in place && sunStateAt(place, atMs) === 'shade') return colors.dayShade;
+    if (isTerrace && sunStateAt(place, atMs) === 'shade') return colors.dayShade;
     return skyColors[skyOf(hourAt(forecast, atMs)?.cloudCoverPct ?? null)];
   });
   return (

@@ -1,5 +1,5 @@
 import { formatTime } from '@sunny/sun';
-import { CardList } from '../../components/CardList';
+import { CardList } from '../../components/CardList/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { PageTitle } from '../../components/PageTitle';

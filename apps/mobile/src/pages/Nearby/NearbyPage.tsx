@@ -12,6 +12,7 @@ import { useStrings } from '../../contexts/LanguageContext';
 import { useLocation } from '../../contexts/LocationContext';
 import { useMoment } from '../../hooks/useMoment';
 import { joinFacts } from '../../i18n/joinFacts';
+import { isDeviceInAmsterdamTime } from '../../services/clock';
 import { useAppSelector } from '../../store/hooks';
 import { space } from '../../theme/tokens';
 import { NothingNearby } from './NothingNearby';
@@ -31,6 +32,7 @@ export function NearbyPage() {
 
   const subtitle = joinFacts(
     time.moment(day, formatTime(atMs)),
+    !isDeviceInAmsterdamTime(atMs) && time.amsterdam,
     lists.within,
     position && isApproximate && location.approximate,
   );

@@ -17,14 +17,14 @@ import { ShareButton } from './ShareButton';
 import { StarButton } from './StarButton';
 import { StateCard } from './StateCard';
 import { TimeCard } from './TimeCard';
-import { useKeepInView } from './useKeepInView';
+import { useMarkOnMap } from './useMarkOnMap';
 import { ViewCard } from './ViewCard';
 
 export function TerraceDetail({ terrace }: { terrace: Terrace }) {
   const strings = useStrings();
   const showToast = useShowToast();
   const weather = useForecast(terrace);
-  useKeepInView(terrace);
+  useMarkOnMap(terrace);
 
   async function giveDirections() {
     if (!(await openDirections(terrace))) showToast({ text: strings.terrace.mapsUnavailable });
