@@ -1,4 +1,5 @@
 export { LocalFrame } from './geometry/LocalFrame';
+export { partsOf } from './geometry/partsOf';
 export { Scene } from './Scene';
 export { SceneBuilder, type BuildingTags } from './SceneBuilder';
 export type { SceneData } from './store/sceneData';

@@ -35,5 +35,15 @@ export function drawPlan(scene: Scene, frame: LocalFrame, grid: Grid): Uint8Arra
   for (const building of scene.buildings.near(frame, grid.reachM)) {
     grid.fill(plan, scene.buildings.outlineOf(building, frame), OTHER_BUILDING);
   }
-  return plan;
+  return isFlooded(plan) ? plan.map((flags) => flags & ~WATER) : plan;
+}
+
+/** Buildings and a street in wide water, with no land at all: the water's outline is at fault. */
+function isFlooded(plan: Uint8Array): boolean {
+  return (
+    plan.every((flags) => flags & (WATER | BUILDING)) &&
+    plan.some((flags) => flags & BUILDING) &&
+    plan.some((flags) => flags & ANY_STREET) &&
+    plan.filter((flags) => flags & WATER).length > CELLS / 4
+  );
 }

@@ -71,6 +71,15 @@ describe('estimated seats', () => {
     expect(Math.hypot(x, y)).toBeLessThan(4);
   });
 
+  it('ignore a faulty outline of water that floods a whole village', () => {
+    const village = {
+      buildings: [block([-6, -5, 6, 5], 7)],
+      streets: [['residential', line([-60, 12], [60, 12])]],
+    };
+    const flooded = townOf({ ...village, water: [area([-900, -900, 900, 900])] });
+    expect(estimatedSeats(flooded, at(0, 0))).toEqual(estimatedSeats(townOf(village), at(0, 0)));
+  });
+
   it('drop a venue with no land in reach', () => {
     const scene = townOf({ water: [area([-900, -900, 900, 900])] });
     expect(surveyTerrace(scene, at(0, 0))).toEqual({ dropped: 'noOutdoorSpace' });
