@@ -6,7 +6,8 @@ import { wantedState, type Filters } from './filters';
 import { filtersToBlame } from './filtersToBlame';
 import type { ListResult } from './ListResult';
 import { Moment } from './Moment';
-import { bestOf, candidateOf, matchOf } from './ranking';
+import { bestOf, matchOf } from './ranking';
+import { longestRows, nearestRows } from './shortlists';
 
 interface ViewQuery {
   readonly bounds: Bbox;
@@ -26,14 +27,12 @@ export function listInView(dataset: Dataset, query: ViewQuery): ListResult & { t
   if (rows.length === 0)
     return { state: isSunUp(AMSTERDAM, atMs) ? 'noData' : 'sunDown', total: 0 };
 
-  const wanted = moment.rowsInState(rows, wantedState(filters));
-  const candidates = wanted
-    .filter((row) => moment.passesAll(row, filters))
-    .map((row) => {
-      const candidate = candidateOf(dataset, row, from);
-      return sort === 'longest' ? { ...candidate, untilMs: moment.untilOf(row) } : candidate;
-    });
-  const total = candidates.length;
+  const state = wantedState(filters);
+  const wanted = moment.rowsInState(rows, state);
+  const listed = wanted.filter((row) => moment.passesAll(row, filters));
+  const total = listed.length;
+  const shortlist = sort === 'longest' ? longestRows : nearestRows;
+  const candidates = shortlist(dataset, listed, { from, limit, atMs, state });
   const matches = bestOf(dataset, candidates, limit).map((best) => matchOf(moment, best));
   if (total > 0) return { state: 'ok', matches, total };
   if (rows.every((row) => moment.stateOf(row) === 'night')) return { state: 'sunDown', total };
