@@ -43,3 +43,8 @@ export function boxAround({ lat, lon }: LatLon, radiusM: number): Bbox {
 export function boxHolds([minLon, minLat, maxLon, maxLat]: Bbox, { lat, lon }: LatLon): boolean {
   return lon >= minLon && lon <= maxLon && lat >= minLat && lat <= maxLat;
 }
+
+/** The smallest box that holds both. */
+export function joinBoxes(a: Bbox, b: Bbox): Bbox {
+  return [Math.min(a[0], b[0]), Math.min(a[1], b[1]), Math.max(a[2], b[2]), Math.max(a[3], b[3])];
+}

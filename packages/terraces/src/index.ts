@@ -1,12 +1,20 @@
 export type { Dataset } from './dataset/Dataset';
 export { openCells, openDataset } from './dataset/openDataset';
 export { DatasetError } from './DatasetError';
-export { AMSTERDAM, boxAround, boxHolds, distanceBetween, walkingMinutes } from './distance';
+export {
+  AMSTERDAM,
+  boxAround,
+  boxHolds,
+  distanceBetween,
+  joinBoxes,
+  walkingMinutes,
+} from './distance';
 export { cellKeysNear } from './format/grid';
 export { packDataset, type DatasetContent } from './format/packDataset';
 export type { PackedDataset } from './format/PackedDataset';
 export { splitCells } from './format/splitCells';
 export { formatDistance, type DistanceUnit, type Language } from './formatDistance';
+export { groupBy } from './groupBy';
 export { closedSpans, closesAt, openState, type OpenState } from './hours';
 export * from './limits';
 export { APP_LINK, formatLink, parseLink, type Link } from './links';

@@ -19,9 +19,13 @@ export class BoxIndex<Item> {
     return new BoxIndex(places, ({ lat, lon }) => [lon, lat, lon, lat]);
   }
 
+  touching(box: Bbox): Item[] {
+    const rows = this.#tree?.search(...box) ?? [];
+    return rows.sort((a, b) => a - b).map((row) => this.#items[row] as Item);
+  }
+
   /** The items that touch the square around the circle. */
   around(place: LatLon, radiusM: number): Item[] {
-    const rows = this.#tree?.search(...boxAround(place, radiusM)) ?? [];
-    return rows.sort((a, b) => a - b).map((row) => this.#items[row] as Item);
+    return this.touching(boxAround(place, radiusM));
   }
 }

@@ -1,3 +1,4 @@
+import { groupBy } from '@sunny/terraces';
 import type { Geometry } from 'geojson';
 import { BoxIndex } from './BoxIndex';
 import { centreOf, metresTo } from './geometry';
@@ -13,17 +14,14 @@ const SEARCH_RADIUS_M = 150;
 export function assignSeating(
   groups: readonly Group[],
   seatings: readonly Geometry[],
-): Map<Group, Geometry[]> {
+): Map<Group | undefined, Geometry[]> {
   const index = BoxIndex.ofPlaces(
     groups
       .filter((group) => !group.some(({ exclusion }) => exclusion === 'noOutdoorSeating'))
       .flatMap((group) => group.map(({ lat, lon }) => ({ lat, lon, group }))),
   );
-  const assigned = new Map<Group, Geometry[]>();
-  for (const seating of seatings) {
+  return groupBy(seatings, (seating) => {
     const near = index.around(centreOf(seating), SEARCH_RADIUS_M);
-    const owner = nearest(near, (door) => metresTo(seating, door), MAX_SEATING_DISTANCE_M)?.group;
-    if (owner && !assigned.get(owner)?.push(seating)) assigned.set(owner, [seating]);
-  }
-  return assigned;
+    return nearest(near, (door) => metresTo(seating, door), MAX_SEATING_DISTANCE_M)?.group;
+  });
 }

@@ -1,4 +1,5 @@
 import type { Geometry } from 'geojson';
+import { exclusionByName } from './exclusionByName';
 import type { Group } from './groupListings';
 import { Likeness, likenessOf } from './likenessOf';
 import type { Exclusion, Listing, Venue } from './model';
@@ -14,8 +15,6 @@ export interface Candidate {
   readonly exclusion?: Exclusion;
 }
 
-const ROOFTOP_NAME = /\b(roof ?top|dakterras|sky ?(bar|lounge))/i;
-
 /** One record from all that a venue's listings say. */
 export function describeVenue(
   group: Group,
@@ -25,7 +24,9 @@ export function describeVenue(
   const permits = group.filter(({ source }) => source === 'permit');
   const osm = group.filter(({ source }) => source === 'osm');
   const seating = seatingOf(group, seatingBeside);
-  const name = firstOf([...osm, ...permits], (listing) => listing.name.text || undefined) ?? '';
+  const names = [...osm, ...permits].map(({ name }) => name).filter(({ text }) => text);
+  const name = (names.find((it) => !it.isGeneric && !it.isCompany) ?? names[0])?.text ?? '';
+  const confirmed = seating !== undefined || group.some((listing) => listing.confirmed);
   const address =
     firstOf([...osm, ...permits], (it) => (it.address?.key ? it.address : undefined)) ??
     firstOf(group, (it) => it.address);
@@ -36,7 +37,7 @@ export function describeVenue(
     firstOf(group, (listing) => listing.exclusion) ??
     (!category && !permits.length ? 'otherKind' : undefined) ??
     (!name ? 'noName' : undefined) ??
-    (!seating && ROOFTOP_NAME.test(name) ? 'rooftop' : undefined);
+    exclusionByName(name, { hasSeating: seating !== undefined, isConfirmed: confirmed });
 
   return {
     venue: {
@@ -49,11 +50,12 @@ export function describeVenue(
       website: firstOf(osm, (listing) => listing.website),
       hours: exclusion ? undefined : readOpeningHours(firstOf(osm, (it) => it.openingHours)),
       permitHours: permitHoursOf(permits),
-      confirmed: seating !== undefined || group.some((listing) => listing.confirmed),
+      confirmed,
       seating,
       listedAs: group.map((listing) => listing.name.text),
     },
-    osmId: firstOf(osm, (listing) => listing.osmId),
+    // Not the best informed listing's, or a tag added to an outline would change the id.
+    osmId: osm.flatMap((listing) => listing.osmId ?? []).sort()[0],
     addressKey: address?.key,
     hasPermit: permits.length > 0,
     exclusion,

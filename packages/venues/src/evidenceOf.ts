@@ -6,7 +6,7 @@ import type { Listing } from './model';
 const SAME_DOOR_M = 4;
 /** Within one source, a name that repeats further apart than this is a chain's. */
 const REPEAT_REACH_M = 30;
-/** A large venue's point and the middle of its outline, in an export that has no ids. */
+/** A large venue's point and the middle of its outline. */
 const OUTLINE_REACH_M = 50;
 
 /** How far apart a permit and its namesake in OSM may be. */
@@ -39,23 +39,26 @@ export const shareAddress = (a: Listing, b: Listing): boolean =>
 const differInAddress = (a: Listing, b: Listing): boolean =>
   Boolean(a.address?.key && b.address?.key) && !shareAddress(a, b);
 
+/** As "Hotel Zon" and "Snackbar Zon" do. */
+const differInKind = ({ name: a }: Listing, { name: b }: Listing): boolean =>
+  a.kinds.length > 0 && b.kinds.length > 0 && !a.kinds.some((kind) => b.kinds.includes(kind));
+
 /** A renewal beside the old permit, or one venue in two premises. */
 function isRepeatedPermit(a: Listing, b: Listing, { likeness, distanceM }: Evidence): boolean {
-  // A coffeeshop and its namesake bar have a permit each, as do "Hotel Zon" and "Snackbar Zon".
+  // A coffeeshop and its namesake bar have a permit each.
   if (a.exclusion !== b.exclusion) return false;
   if (shareAddress(a, b)) return likeness <= Likeness.extended;
-  const [ours, theirs] = [a.name.kinds, b.name.kinds];
-  const differInKind = ours.length && theirs.length && !ours.some((kind) => theirs.includes(kind));
-  return likeness === Likeness.same && distanceM <= REPEAT_REACH_M && !differInKind;
+  return likeness === Likeness.same && distanceM <= REPEAT_REACH_M && !differInKind(a, b);
 }
 
 function isRepeatedInOsm(a: Listing, b: Listing, { likeness, distanceM }: Evidence): boolean {
   if (differInAddress(a, b)) return false;
   const isNear = distanceM <= REPEAT_REACH_M || shareAddress(a, b);
-  const isIdentical = likeness === Likeness.same && a.name.letters === b.name.letters;
-  // Two objects of one export are two venues, unless one is mapped as both point and outline.
-  if (a.osmId && b.osmId) return isIdentical && isNear;
-  if (!isNear) return isIdentical && distanceM <= OUTLINE_REACH_M;
+  const isNamesake = likeness === Likeness.same && !differInKind(a, b);
+  const areTwoPoints = [a, b].every(({ osmId }) => osmId?.startsWith('n'));
+  if (!isNear) return isNamesake && !areTwoPoints && distanceM <= OUTLINE_REACH_M;
+  // One export's "Café Zon" and "Restaurant Zon" are two venues. Two exports may just disagree.
+  if (a.osmId && b.osmId) return isNamesake;
   return likeness === Likeness.same || (likeness <= Likeness.extended && distanceM < SAME_DOOR_M);
 }
 
@@ -76,8 +79,10 @@ function sharePremises(permit: Listing, osm: Listing, { likeness, distanceM }: E
   if (permit.exclusion || osm.exclusion) return false;
   if (shareAddress(permit, osm)) return true;
   const isNameless = permit.name.isCompany || !permit.name.text || !osm.name.text;
+  // Kept apart, two confirmed listings would put two pins on one door's terrace.
+  const needsNoLikeness = isNameless || (permit.confirmed && osm.confirmed);
   return (
     distanceM < SAME_DOOR_M &&
-    (likeness === Likeness.related || (isNameless && !differInAddress(permit, osm)))
+    (likeness === Likeness.related || (needsNoLikeness && !differInAddress(permit, osm)))
   );
 }

@@ -5,7 +5,8 @@ export const KIND_WORDS = setOf(
   `cafe caffe eetcafe grandcafe stadscafe bar pub bistro brasserie restaurant rest resto ristorante
   restaurante eethuis eetsalon eetwinkel eatery lunchroom lunchcafe tearoom koffiehuis koffiebar
   espressobar wijnbar cocktailbar biercafe proeflokaal tapperij taverne tapasbar trattoria osteria
-  pizzeria pizzaria snackbar cafetaria grillroom steakhouse broodjeszaak ijssalon hotel coffeeshop`,
+  pizzeria pizzaria snackbar cafetaria grillroom steakhouse broodjeszaak ijssalon hotel coffeeshop
+  eetbar bistrot vineria kitchen afhaalchinees partycentrum zalencentrum hcr`,
 );
 
 /** Other words that come and go between spellings of a name. */

@@ -1,41 +1,25 @@
-import { LocalFrame } from '@sunny/skyline';
+import { LocalFrame, partsOf } from '@sunny/skyline';
 import type { LatLon } from '@sunny/sun';
-import type { Bbox } from '@sunny/terraces';
+import { joinBoxes, type Bbox } from '@sunny/terraces';
 import type { Geometry, Position } from 'geojson';
 import pointInPolygon from 'point-in-polygon-hao';
 
 export function polygonsOf(geometry: Geometry | null | undefined): Position[][][] {
-  if (geometry?.type === 'Polygon') return [geometry.coordinates];
-  return geometry?.type === 'MultiPolygon' ? geometry.coordinates : [];
+  return geometry ? partsOf(geometry).polygons : [];
 }
 
 /** Every ring, line or lone point. */
 function pathsOf(geometry: Geometry): Position[][] {
-  switch (geometry.type) {
-    case 'Point':
-      return [[geometry.coordinates]];
-    case 'MultiPoint':
-      return geometry.coordinates.map((point) => [point]);
-    case 'LineString':
-      return [geometry.coordinates];
-    case 'MultiLineString':
-      return geometry.coordinates;
-    default:
-      return polygonsOf(geometry).flat();
-  }
+  const { points, lines, polygons } = partsOf(geometry);
+  return [...points.map((point) => [point]), ...lines, ...polygons.flat()];
 }
 
 export const cornersOf = (geometry: Geometry): Position[] => pathsOf(geometry).flat();
 
 export function boxOf(geometry: Geometry): Bbox {
-  const box: [number, number, number, number] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [lon = 0, lat = 0] of cornersOf(geometry)) {
-    box[0] = Math.min(box[0], lon);
-    box[1] = Math.min(box[1], lat);
-    box[2] = Math.max(box[2], lon);
-    box[3] = Math.max(box[3], lat);
-  }
-  return box;
+  return cornersOf(geometry)
+    .map(([lon = 0, lat = 0]): Bbox => [lon, lat, lon, lat])
+    .reduce(joinBoxes, [Infinity, Infinity, -Infinity, -Infinity]);
 }
 
 /** The middle of the bounding box, as Overpass gives it. */

@@ -56,6 +56,26 @@ describe('one venue', () => {
     const node = { ...osm('Lepelaar', 0, 0), id: 'node/1' };
     expect(only(node, { ...node, id: 'way/2', geometry: box(-5, -5, 9, 5) }).id).toBe('n1');
   });
+
+  it.each([
+    ['Lepelaar', 'Lepelaar', 45],
+    ['De Lepelaar', 'Café Lepelaar', 10],
+    ['Eetbar Lepelaar', 'Terras Lepelaar', 10],
+    ['Zon & Maan', 'Zon en Maan', 35],
+  ])('joins the point %j to the outline %j, %d m off, under the point’s id', (a, b, metres) => {
+    const node = { ...osm(a, 0, 0), id: 'node/7' };
+    const way = { ...osm(b, metres, 0, address('3')), id: 'way/2' };
+    expect(only(way, node).id).toBe('n7');
+  });
+
+  it.each(['3h', '3hs', '3 H'])('knows the house number %j for the register’s 3-H', (number) => {
+    const former = permit('Oude Zaak', 0, 0, { adres: 'Proefkade 3-H' });
+    expect(only(former, osm('Lepelaar', 12, 0, address(number))).name).toBe('Lepelaar');
+  });
+
+  it('is one terrace at one door, when OSM has a successor without an address', () => {
+    expect(only(permit('Oude Zaak', 0, 0), osm('Lepelaar', 2, 0, SEATED)).name).toBe('Lepelaar');
+  });
 });
 
 describe('neighbours stay apart', () => {
@@ -95,6 +115,11 @@ describe('neighbours stay apart', () => {
     ]);
     expect(venues.map((venue) => venue.listedAs.length)).toEqual([2, 2]);
     expect(findLookalikes(venues)).toEqual([]);
+  });
+
+  it('two OSM points of a chain, 45 m apart', () => {
+    const branches = [0, 45].map((x) => ({ ...osm('Koffieketen', x, 0), id: `node/${x}` }));
+    expect(namesOf(branches)).toHaveLength(2);
   });
 
   it('two OSM objects that share a word', () => {

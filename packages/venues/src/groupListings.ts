@@ -1,3 +1,4 @@
+import { groupBy } from '@sunny/terraces';
 import { BoxIndex } from './BoxIndex';
 import { evidenceOf, MAX_REACH_M, shareAddress, type Evidence } from './evidenceOf';
 import { centreOf } from './geometry';
@@ -24,12 +25,7 @@ export function groupListings(listings: readonly Listing[]): Group[] {
     for (const listing of second) groups.set(listing, first);
     first.push(...second);
   }
-
-  const ordered = new Map<Listing[], [Listing, ...Listing[]]>();
-  for (const [listing, group] of groups) {
-    if (!ordered.get(group)?.push(listing)) ordered.set(group, [listing]);
-  }
-  return [...ordered.values()];
+  return [...groupBy(listings, (listing) => groups.get(listing)).values()];
 }
 
 function linksOf(listings: readonly Listing[]): Link[] {

@@ -50,6 +50,18 @@ describe('left out', () => {
     ['noOutdoorSeating', osm('Zon', 0, 0, { outdoor_seating: 'No' })],
     ['rooftop', osm('Zon', 0, 0, { outdoor_seating: 'roof' })],
     ['rooftop', osm('Zon Rooftop Bar', 0, 0)],
+    ['rooftop', osm('Zon op het Dak', 0, 0, { outdoor_seating: 'yes' })],
+    ['rooftop', osm('Zon', 0, 0, { outdoor_seating: 'yes', level: '7' })],
+    ['rooftop', osm('Zon', 0, 0, { outdoor_seating: 'yes', location: 'rooftop' })],
+    ['closed', osm('Zon (Permanent Gesloten)', 0, 0)],
+    ['closed', osm('Zon', 0, 0, { opening_hours: 'closed' })],
+    ['membersClub', osm('Kantine Zonse Boys', 0, 0)],
+    ['membersClub', osm('Sociëteit Zon', 0, 0)],
+    ['membersClub', osm('S.V. Zon', 0, 0)],
+    ['membersClub', osm('Biljartvereniging Zon', 0, 0)],
+    ['membersClub', osm('Personeelsrestaurant Zon', 0, 0)],
+    ['coffeeshop', osm('Coffeshop Zon', 0, 0)],
+    ['coffeeshop', osm('Koffieshop Zon', 0, 0)],
     ['coffeeshop', osm('Coffeeshop Zon', 0, 0)],
     ['coffeeshop', osm('Zon', 0, 0, { shop: 'cannabis' })],
     [
@@ -75,6 +87,16 @@ describe('left out', () => {
       permit('Oud', 100, 0, { einddatum: '2001-01-01' }),
     ];
     expect(reasonsOf(...features)).toEqual([]);
+  });
+
+  it.each([
+    osm('De Zonkantine', 0, 0),
+    osm('Café De Vereniging', 0, 0),
+    osm('Kantine Zon', 0, 0, { outdoor_seating: 'yes' }),
+    osm('Het Gesloten Boek', 0, 0),
+    osm('Een Hoog', 0, 0, { level: '1' }),
+  ])('does not include $properties.name', (listing) => {
+    expect(reasonsOf(listing)).toEqual([]);
   });
 
   it('takes a coffeeshop’s OSM namesake along, but not its neighbour', () => {
@@ -148,6 +170,8 @@ describe('details', () => {
     ['Zon (en) Maan B.V.', 'Zon (en) Maan'],
     ['\u200bStichting Café Zon', 'Café Zon'],
     ['V.O.F. Zonnetje', 'Zonnetje'],
+    ['Hotel Zon Management B.V.', 'Hotel Zon'],
+    ['Zon Proefkade 3 1000 AA', 'Zon Proefkade 3'],
     ['Beheer BV / Café Zon', 'Café Zon'],
     ['Café Zon (Beheer B.V.)', 'Café Zon'],
     ['Jansen B.V. t.h.o.d.n. Zon', 'Zon'],
@@ -155,6 +179,22 @@ describe('details', () => {
     ['Bvlgari <b>☀️</b>', 'Bvlgari <b>☀️</b>'],
   ])('shows the permit %j as %j', (registered, name) => {
     expect(only(permit(registered, 0, 0)).name).toBe(name);
+  });
+
+  it.each([
+    ['Brouwerij Zon B.V.', 'Brouwerij Zon'],
+    ['VOF Zon', 'Zon'],
+    ['Horeca De Zon', 'Horeca De Zon'],
+    ['Zon -', 'Zon -'],
+    ['BV', 'BV'],
+  ])('shows OSM’s %j as %j', (mapped, name) => {
+    expect(only(osm(mapped, 0, 0)).name).toBe(name);
+  });
+
+  it('prefers a permit’s name to an OSM name that only says what kind of place it is', () => {
+    const generic = osm('Steakhouse', 1, 0, { outdoor_seating: 'yes' });
+    expect(only(permit('Lepelaar', 0, 0), generic).name).toBe('Lepelaar');
+    expect(only(permit('Qzx Beheer B.V.', 0, 0), generic).name).toBe('Steakhouse');
   });
 
   it.each([

@@ -24,6 +24,7 @@ export type Exclusion =
   | 'rooftop'
   | 'coffeeshop'
   | 'membersClub'
+  | 'closed'
   | 'permitRefused'
   | 'otherKind'
   | 'noName'

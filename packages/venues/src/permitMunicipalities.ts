@@ -1,3 +1,4 @@
+import { groupBy } from '@sunny/terraces';
 import type { Candidate } from './describeVenue';
 
 /**
@@ -5,15 +6,15 @@ import type { Candidate } from './describeVenue';
  * which at least half of the venues have one. A stray permit over the border does not count.
  */
 export function permitMunicipalities(candidates: readonly Candidate[]): Set<string> {
-  const counts = new Map<string, { permits: number; venues: number }>();
-  for (const { venue, hasPermit } of candidates) {
-    const { permits, venues } = counts.get(venue.municipality) ?? { permits: 0, venues: 0 };
-    counts.set(venue.municipality, { permits: permits + Number(hasPermit), venues: venues + 1 });
-  }
-  const most = [...counts.values()].reduce((most, { permits }) => Math.max(most, permits), 1);
+  const counts = [...groupBy(candidates, ({ venue }) => venue.municipality)].map(([name, all]) => ({
+    name,
+    venues: all.length,
+    permits: all.filter(({ hasPermit }) => hasPermit).length,
+  }));
+  const most = counts.reduce((most, { permits }) => Math.max(most, permits), 1);
   return new Set(
-    [...counts]
-      .filter(([, { permits, venues }]) => permits === most || permits >= venues / 2)
-      .map(([name]) => name),
+    counts
+      .filter(({ permits, venues }) => permits === most || permits >= venues / 2)
+      .map(({ name }) => name),
   );
 }

@@ -1,8 +1,8 @@
 import type { Address } from './model';
 import { wordsOf } from './wordsOf';
 
-/** The register's "-H" (huis, the ground floor) and its other floors share one front door. */
-const FLOOR = /(?<=\d[a-z]?)[- ](h|hs|huis|o|bg|sou|[1-4])$/i;
+/** The register's "-H" (huis, the ground floor) and its other floors share one front door. OSM has "12h". */
+const FLOOR = /(?<=\d[a-z]?)[- ](h|hs|huis|o|bg|sou|[1-4])$|(?<=\d)(h|hs|huis|bg)$/i;
 const POSTCODE_AND_AFTER = /,? \d{4} ?[A-Z]{2}\b.*/;
 
 /** Reads "Street 12A-H". */

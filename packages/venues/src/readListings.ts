@@ -1,3 +1,4 @@
+import { groupBy } from '@sunny/terraces';
 import type { Geometry } from 'geojson';
 import { Likeness, likenessOf } from './likenessOf';
 import type { Listing, SourceFeature } from './model';
@@ -31,11 +32,8 @@ export function readListings(
   const permits = permitFeatures.map(readPermit);
   for (const { place, ...permit } of permits) if (place) listings.push({ ...permit, ...place });
 
-  const byAddress = new Map<string | undefined, Listing[]>();
-  for (const listing of inOrder(listings, richnessOf)) {
-    const key = listing.address?.key;
-    if (key && !byAddress.get(key)?.push(listing)) byAddress.set(key, [listing]);
-  }
+  const addressed = listings.filter(({ address }) => address?.key);
+  const byAddress = groupBy(inOrder(addressed, richnessOf), ({ address }) => address?.key);
   const unplaced: Permit[] = [];
   for (const permit of permits.filter(({ place }) => !place)) {
     // Street names repeat from town to town, so an OSM address counts only with a like name.

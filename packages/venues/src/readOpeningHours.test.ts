@@ -12,6 +12,12 @@ it.each([
   ['Mo-We 12:00-14:30,18:00-22:00; Mo,Tu off', [span(2, 12, 14.5), span(2, 18, 22)]],
   ['Sa 10:00-18:00; PH off', [span(5, 10, 18)]],
   ['Su,PH 10:00-18:00; Dec 25,Jan 01 closed', [span(6, 10, 18)]],
+  ['Sa 10:00-18:00; Dec 25-26 off; Dec 31 off', [span(5, 10, 18)]],
+  ['Fr 13:00-02:00; Sa 12:00-03:00', [span(4, 13, 26), span(5, 12, 27)]],
+  ['Fr-Sa 16:00-02:00; Sa off', [span(4, 16, 26)]],
+  ['Fr-Sa 16:00-02:00; Sa 12:00-22:00', [span(4, 16, 26), span(5, 12, 22)]],
+  ['Fr-Sa 16:00-26:00; Sa 12:00-00:00', [span(4, 16, 26), span(5, 12, 24)]],
+  ['Fr 12:00-14:00,18:00-1:30; Sa 9-17', [span(4, 12, 14), span(4, 18, 25.5), span(5, 9, 17)]],
 ])('reads %j', (text, hours) => {
   expect(readOpeningHours(text)).toEqual(hours);
 });

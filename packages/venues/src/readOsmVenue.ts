@@ -2,7 +2,7 @@ import { safeWebsite, type Category } from '@sunny/terraces';
 import type { Geometry } from 'geojson';
 import { centreOf } from './geometry';
 import type { Exclusion, Listing, SourceFeature, Tags } from './model';
-import { doorName } from './Name';
+import { osmName } from './Name';
 import { readAddress } from './readAddress';
 import { tagListOf, tagOf, textOf } from './tags';
 
@@ -16,6 +16,10 @@ const CATEGORIES = new Map<string, Category>([
 ]);
 
 const ROOF = /^roof/;
+/** In any spelling. */
+const COFFEESHOP = /(cof+e+|koffie)-?shop/;
+/** Mappers who doubt whether to delete a venue put it in the name. */
+const CLOSED = /^gesloten$|\((permanent(ly)? )?(gesloten|closed)\??\)/;
 const MAX_WEBSITE_CHARS = 500;
 
 export const isSeating = (tags: Tags): boolean =>
@@ -39,7 +43,7 @@ export function readOsmVenue({ id, properties: tags }: SourceFeature, geometry: 
   return {
     source: 'osm',
     ...centreOf(geometry),
-    name: doorName(textOf(tags, 'name') ?? textOf(tags, 'brand') ?? '', otherNames),
+    name: osmName(textOf(tags, 'name') ?? textOf(tags, 'brand') ?? '', otherNames),
     osmId: osmIdOf(id) ?? osmIdOf(tags['@id']) ?? osmIdOf(tags.id),
     category: categoryOf(tags),
     exclusion: exclusionOf(tags),
@@ -72,9 +76,12 @@ function exclusionOf(tags: Tags): Exclusion | undefined {
   if (seating.length && seating.every((value) => value === 'no')) return 'noOutdoorSeating';
   const places = seating.filter((value) => value !== 'only');
   if (places.length && places.every((value) => ROOF.test(value))) return 'rooftop';
-  if (isSeating(tags) && isAloft(tags)) return 'rooftop';
+  // A venue on the first floor often has tables in the street. One higher up has them beside it.
+  if (isAloft(tags) && (isSeating(tags) || tagOf(tags, 'level') !== '1')) return 'rooftop';
   if (sellsCannabis(tags)) return 'coffeeshop';
   if (['private', 'members'].includes(tagOf(tags, 'access') ?? '')) return 'membersClub';
+  const isNeverOpen = ['closed', 'off'].includes(tagOf(tags, 'opening_hours') ?? '');
+  if (isNeverOpen || CLOSED.test(tagOf(tags, 'name') ?? '')) return 'closed';
 }
 
 /** `cuisine=coffee_shop` is about coffee. On a Dutch door, "coffeeshop" is not. */
@@ -84,7 +91,7 @@ function sellsCannabis(tags: Tags): boolean {
   return (
     [...cuisine, ...tagListOf(tags, 'shop')].includes('cannabis') ||
     ['cannabis', 'cannabis:recreational'].some((key) => (tagOf(tags, key) ?? 'no') !== 'no') ||
-    name.includes('coffeeshop') ||
+    COFFEESHOP.test(name) ||
     (name.includes('coffee shop') && !cuisine.includes('coffee_shop'))
   );
 }

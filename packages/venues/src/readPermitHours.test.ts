@@ -29,6 +29,7 @@ it('sets no limit on the days whose hours are unreadable', () => {
 it.each([
   [null, null],
   ['07.00', '07.00'],
+  ['00.00', '01.00'],
   ['25.00', '23.00'],
 ])('gives no hours for %j to %j', (from, to) => {
   expect(readPermitHours(permitHours(from, to))).toBeUndefined();

@@ -10,12 +10,15 @@ const PERIODS = [
   { from: 'oTijdenTerrasVrZaVan', to: 'oTijdenTerrasVrZaTot', days: [4, 5] },
 ];
 
+/** Clerks type "00.00" for no opening time, which would allow a terrace only at night. */
+const MIN_PERIOD_MINUTES = 4 * 60;
+
 /** Also true for hours in words, such as "only during the main activity". */
 export function hasPermitHours(tags: Tags): boolean {
   return PERIODS.some(({ from, to }) => tagOf(tags, from) ?? tagOf(tags, to));
 }
 
-/** When the terrace is allowed. An unreadable period sets no limit; no limit at all is nothing. */
+/** When the terrace is allowed. An implausible period sets no limit; no limit at all is nothing. */
 export function readPermitHours(tags: Tags): WeeklyHours | undefined {
   const hours = weeklyHoursOf(
     PERIODS.flatMap((period) => {
@@ -34,7 +37,8 @@ export function readPermitHours(tags: Tags): WeeklyHours | undefined {
 
 function spanOf(from: number | undefined, to: number | undefined): [number, number] {
   if (from === undefined || to === undefined) return [0, MINUTES_PER_DAY];
-  return [from, to > from ? to : to + MINUTES_PER_DAY];
+  const end = to > from ? to : to + MINUTES_PER_DAY;
+  return end - from < MIN_PERIOD_MINUTES ? [0, MINUTES_PER_DAY] : [from, end];
 }
 
 /** "7.00", "07:00" or "07.00 uur", and 7.3 where a spreadsheet took "07.30" for a number. */

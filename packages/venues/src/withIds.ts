@@ -1,4 +1,5 @@
 import fnv1a from '@sindresorhus/fnv1a';
+import { groupBy } from '@sunny/terraces';
 import type { Candidate } from './describeVenue';
 import type { Venue } from './model';
 import { wordsOf } from './wordsOf';
@@ -21,12 +22,11 @@ function idsFor({ venue, osmId, addressKey }: Candidate): { wanted: string; byPl
 /** Venues that want one id, such as a chain's at "Stationsplein 1" in two towns, all go by place. */
 export function withIds(candidates: readonly Candidate[]): Venue[] {
   const entries = candidates.map((candidate) => ({ venue: candidate.venue, ...idsFor(candidate) }));
-  const demand = new Map<string, number>();
-  for (const { wanted } of entries) demand.set(wanted, (demand.get(wanted) ?? 0) + 1);
+  const demand = groupBy(entries, ({ wanted }) => wanted);
 
   const uses = new Map<string, number>();
   return entries.map(({ venue, wanted, byPlace }) => {
-    const id = demand.get(wanted) === 1 ? wanted : byPlace;
+    const id = demand.get(wanted)?.length === 1 ? wanted : byPlace;
     const use = (uses.get(id) ?? 0) + 1;
     uses.set(id, use);
     return { id: use === 1 ? id : `${id}-${use}`, ...venue };

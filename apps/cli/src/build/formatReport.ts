@@ -13,6 +13,7 @@ const REASONS: Record<DropReason, string> = {
   rooftop: 'rooftop only',
   coffeeshop: 'cannabis coffeeshop',
   membersClub: "members' club",
+  closed: 'marked as closed',
   permitRefused: 'permit refused or withdrawn',
   otherKind: 'not a bar, cafe or restaurant',
 };

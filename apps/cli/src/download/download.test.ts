@@ -1,4 +1,4 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { contains } from '@sunny/venues';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
@@ -7,8 +7,8 @@ import { compareDatasets } from './testing/compareDatasets';
 import { setUpDownload } from './testing/setUpDownload';
 import { at, SCENE } from './testing/writeScene';
 
-const covers = (areas, place) =>
-  areas.some(({ geometry }) => booleanPointInPolygon(place, geometry));
+const covers = (areas, [lon, lat]) =>
+  areas.some(({ geometry }) => contains(geometry, { lon, lat }));
 const creditsIn = (out) => JSON.parse(readFileSync(path.join(out, 'sources.json'), 'utf8'));
 
 test('the command downloads sources that build to the same sun as the originals', async () => {

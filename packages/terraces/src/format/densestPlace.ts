@@ -1,5 +1,5 @@
 import type { LatLon } from '@sunny/sun';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 
 /** Squares of about 550 m in the Netherlands: the heart of a town. */
 const SQUARE_LAT_DEG = 0.005;

@@ -1,10 +1,11 @@
 import { DatasetError } from '../DatasetError';
+import { joinBoxes } from '../distance';
+import { groupBy } from '../groupBy';
 import { MAX_MUNICIPALITIES } from '../limits';
 import type { Bbox, DatasetInfo, Terrace } from '../model';
 import { checkTerraces } from './checkTerraces';
 import { densestPlace } from './densestPlace';
 import { cellKey, cellNumberOf, STEPS_PER_DEG, toSteps } from './grid';
-import { groupBy } from './groupBy';
 import { badInfoField, convertInfo } from './head';
 import { packCell } from './packCell';
 import { FORMAT_NAME, FORMAT_VERSION } from './PackedDataset';
@@ -23,15 +24,9 @@ const cellOf = ({ lat, lon }: Terrace) => ({ x: cellNumberOf(lon), y: cellNumber
 const keyOf = ({ lat, lon }: Terrace) => cellKey(cellNumberOf(lon), cellNumberOf(lat));
 
 function boxOf(terraces: readonly Terrace[], covered: Bbox | undefined): Bbox {
-  if (terraces.length === 0) return covered ?? [0, 0, 0, 0];
-  let [minLon, minLat, maxLon, maxLat] = covered ?? [180, 90, -180, -90];
-  for (const { lat, lon } of terraces) {
-    minLon = Math.min(minLon, lon);
-    minLat = Math.min(minLat, lat);
-    maxLon = Math.max(maxLon, lon);
-    maxLat = Math.max(maxLat, lat);
-  }
-  return [minLon, minLat, maxLon, maxLat];
+  const boxes = terraces.map(({ lat, lon }): Bbox => [lon, lat, lon, lat]);
+  if (covered) boxes.push(covered);
+  return boxes.length > 0 ? boxes.reduce(joinBoxes) : [0, 0, 0, 0];
 }
 
 function packMunicipality([name, terraces]: [string, Terrace[]]): PackedMunicipality {

@@ -21,7 +21,7 @@ export const rdPointSchema = positionOf(
 );
 
 /** A Polygon or a MultiPolygon, as a list of polygons. */
-export function polygonsOf(position: z.ZodType<RdPoint | LonLat>) {
+export function polygonsSchema(position: z.ZodType<RdPoint | LonLat>) {
   const polygon = z.array(z.array(position));
   return z
     .discriminatedUnion('type', [

@@ -1,6 +1,6 @@
 import type { Feature, MultiPolygon } from 'geojson';
 import { z } from 'zod';
-import { areaFromRd, polygonsOf, rdPointSchema } from '../geo/geometrySchemas';
+import { areaFromRd, polygonsSchema, rdPointSchema } from '../geo/geometrySchemas';
 import { Grid } from '../geo/Grid';
 import type { RdBox } from '../geo/rd';
 import { parseReply } from '../http/parseReply';
@@ -26,7 +26,7 @@ const pageSchema = z.object({
   features: z.array(
     z.object({
       id: z.string(),
-      geometry: polygonsOf(rdPointSchema).nullable(),
+      geometry: polygonsSchema(rdPointSchema).nullable(),
       properties: z.object({
         b3_h_70p: z.number().nullable(),
         b3_h_maaiveld: z.number().nullable(),

@@ -1,8 +1,8 @@
 import type { Bbox } from '@sunny/terraces';
-import { bbox } from '@turf/bbox';
+import { boxOf } from '@sunny/venues';
 import type { Feature, MultiPolygon } from 'geojson';
 import { z } from 'zod';
-import { lonLatSchema, polygonsOf } from '../geo/geometrySchemas';
+import { lonLatSchema, polygonsSchema } from '../geo/geometrySchemas';
 import { nextPage, type Page } from '../http/nextPage';
 import { parseReply } from '../http/parseReply';
 import { ServiceFailure } from '../http/ServiceFailure';
@@ -26,7 +26,7 @@ const pageSchema = z.object({
   features: z.array(
     z.object({
       properties: z.object({ naam: z.string(), code: z.string() }),
-      geometry: polygonsOf(lonLatSchema),
+      geometry: polygonsSchema(lonLatSchema),
     }),
   ),
   links: z.array(z.object({ rel: z.string(), href: z.string() })).default([]),
@@ -40,7 +40,7 @@ export async function fetchMunicipalities(job: Job, area: Area): Promise<Region>
     if (area === 'country') await job.staged.add('municipalities', boundaries);
     for (const [index, { properties, geometry }] of boundaries.entries()) {
       const { naam: name, code } = properties;
-      municipalities.push({ name, code, bbox: bbox(geometry) as Bbox, page, index });
+      municipalities.push({ name, code, bbox: boxOf(geometry), page, index });
     }
   }
   if (area === 'country') return { name: 'the Netherlands', municipalities };

@@ -1,7 +1,7 @@
 import type { Feature, MultiPolygon } from 'geojson';
 import { z } from 'zod';
 import { UserError } from '../../UserError';
-import { areaFromRd, polygonsOf, rdPointSchema } from '../geo/geometrySchemas';
+import { areaFromRd, polygonsSchema, rdPointSchema } from '../geo/geometrySchemas';
 import { fromRd, type RdPoint } from '../geo/rd';
 import { nextPage, type Page } from '../http/nextPage';
 import { parseReply } from '../http/parseReply';
@@ -21,7 +21,7 @@ const pageSchema = z.object({
   page: z.object({ totalElements: z.number().optional() }).optional(),
 });
 const premisesSchema = z.object({ coordinates: rdPointSchema });
-const terraceSchema = polygonsOf(rdPointSchema);
+const terraceSchema = polygonsSchema(rdPointSchema);
 
 /** The register has the odd broken shape. More than this share is a fault of the reply. */
 const MAX_FAULTY_SHARE = 0.1;

@@ -1,5 +1,5 @@
 import type { Bbox } from '@sunny/terraces';
-import { bbox } from '@turf/bbox';
+import { boxOf } from '@sunny/venues';
 import type { Feature } from 'geojson';
 import { Grid } from '../geo/Grid';
 import { cornersOf, type RdPoint } from '../geo/rd';
@@ -49,5 +49,5 @@ export async function fetchSurroundings(job: Job, sites: readonly RdPoint[]): Pr
 
 function boxAround([x, y]: RdPoint): Bbox {
   const coordinates = cornersOf([x - REACH_M, y - REACH_M, x + REACH_M, y + REACH_M]);
-  return bbox({ type: 'MultiPoint', coordinates }) as Bbox;
+  return boxOf({ type: 'MultiPoint', coordinates });
 }

@@ -1,8 +1,7 @@
-import type { Bbox } from '@sunny/terraces';
-import { bbox } from '@turf/bbox';
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { boxHolds } from '@sunny/terraces';
+import { boxOf, centreOf, contains } from '@sunny/venues';
 import type { Feature } from 'geojson';
-import { toRd, type LonLat, type RdPoint } from '../geo/rd';
+import { toRd, type RdPoint } from '../geo/rd';
 import { ServiceFailure } from '../http/ServiceFailure';
 import type { Job } from '../types';
 import { askOverpass, boxFilter } from './askOverpass';
@@ -26,16 +25,14 @@ export async function fetchVenues(
   job.progress.step('Venues and seating');
   const select = (filter: string) =>
     outline
-      ? `nwr${filter}${boxFilter(bbox(outline) as Bbox)};`
+      ? `nwr${filter}${boxFilter(boxOf(outline))};`
       : `${COUNTRY_AREA}nwr${filter}${COUNTRY_FILTER};`;
   const inRegion = (features: Feature[]) =>
-    features.filter((feature) => !outline || booleanPointInPolygon(centreOf(feature), outline));
+    features.filter(({ geometry }) => !outline || contains(outline, centreOf(geometry)));
 
   const found = await askOverpass(job, `${select(VENUE_FILTER)}\nout tags center;`, (features) => {
-    const places = inRegion(features).map(centreOf);
-    const served = municipalities.filter(({ bbox: [west, south, east, north] }) =>
-      places.some(([lon, lat]) => lon >= west && lon <= east && lat >= south && lat <= north),
-    );
+    const places = inRegion(features).map(({ geometry }) => centreOf(geometry));
+    const served = municipalities.filter(({ bbox }) => places.some((at) => boxHolds(bbox, at)));
     if (served.length < municipalities.length * MIN_SHARE_WITH_VENUES) {
       throw new ServiceFailure(`sent only ${places.length} venues for ${name}, too few to be all`);
     }
@@ -46,10 +43,6 @@ export async function fetchVenues(
   // A venue that is its own seating comes in both replies, and keeps the shape of the second.
   const byId = new Map([...venues, ...inRegion(mapped.features)].map((one) => [one.id, one]));
   await job.staged.add('venues', [...byId.values()]);
-  return { sites: venues.map((venue) => toRd(centreOf(venue))), date: found.date };
-}
-
-function centreOf(feature: Feature): LonLat {
-  const [west, south, east, north] = bbox(feature);
-  return [(west + east) / 2, (south + north) / 2];
+  const places = venues.map(({ geometry }) => centreOf(geometry));
+  return { sites: places.map(({ lon, lat }) => toRd([lon, lat])), date: found.date };
 }

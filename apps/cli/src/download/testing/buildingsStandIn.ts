@@ -1,13 +1,14 @@
-import { polygonsOf } from '@sunny/venues';
+import type { Bbox } from '@sunny/terraces';
+import { BoxIndex, boxOf, polygonsOf } from '@sunny/venues';
 import type { Polygon } from 'geojson';
 import { readBuildingTags } from '../../sources/readBuildingTags';
-import { BoxIndex } from './BoxIndex';
 import { polygonInRd } from './inRd';
 import { readLayers } from './readLayers';
 import type { Answer, StandIn } from './types';
 
 interface Row {
   fid: number;
+  box: Bbox;
   /** As text, which takes a fraction of the memory. */
   geom: string;
   roofM: number | null;
@@ -21,8 +22,7 @@ const TALL_FILTER = /^BBOX\(geom,([-\d.,]+)\) AND b3_h_70p - b3_h_maaiveld >= (\
 
 /** 3DBAG's WFS: roof parts in RD, with heights above NAP. */
 export async function buildingsStandIn(folder: string): Promise<StandIn> {
-  const index = new BoxIndex<Row>();
-  let fid = 0;
+  const rows: Row[] = [];
   await readLayers(folder, ['buildings'], ({ properties, geometry }) => {
     const tags = readBuildingTags(properties);
     if (!tags) return;
@@ -30,9 +30,16 @@ export async function buildingsStandIn(folder: string): Promise<StandIn> {
     const roofM = tags.heightM === undefined ? null : groundM + tags.heightM;
     for (const rings of polygonsOf(geometry)) {
       const geom: Polygon = { type: 'Polygon', coordinates: polygonInRd(rings) };
-      index.add(geom, { fid: ++fid, geom: JSON.stringify(geom), roofM, groundM });
+      rows.push({
+        fid: rows.length + 1,
+        box: boxOf(geom),
+        geom: JSON.stringify(geom),
+        roofM,
+        groundM,
+      });
     }
   });
+  const index = new BoxIndex(rows, ({ box }) => box);
 
   return ({ url }, pageLimit) => {
     const asked = Object.fromEntries(url.searchParams);
@@ -44,8 +51,9 @@ export async function buildingsStandIn(folder: string): Promise<StandIn> {
     if (fields.some((field) => !FIELDS.includes(field))) return exception('Unknown property');
     if (!box || asked.srsName !== 'EPSG:28992') return exception('Could not parse the request');
 
+    const [minX = NaN, minY = NaN, maxX = NaN, maxY = NaN] = box.split(',').map(Number);
     const matched = index
-      .search(box.split(',').map(Number))
+      .touching([minX, minY, maxX, maxY])
       .filter((row) => !minHeightM || (row.roofM ?? -Infinity) - row.groundM >= Number(minHeightM));
     const start = Number(asked.startIndex ?? 0);
     const page = matched.slice(start, start + Math.min(Number(asked.count ?? 1e6), pageLimit));

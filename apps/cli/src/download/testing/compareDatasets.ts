@@ -1,5 +1,5 @@
 import { SAMPLE_MINUTES, instantOf, sunStateAt } from '@sunny/sun';
-import { distanceBetween, type Terrace } from '@sunny/terraces';
+import { distanceBetween, groupBy, type Terrace } from '@sunny/terraces';
 import { readDataset } from '../../datasetFile';
 
 const DATES = ['2027-03-21', '2027-05-05', '2027-06-21', '2027-10-15'];
@@ -9,8 +9,7 @@ const SAME_VENUE_M = 60;
 export async function compareDatasets(directFile: string, downloadedFile: string) {
   const direct = (await readDataset(directFile)).dataset.all();
   const downloaded = (await readDataset(downloadedFile)).dataset.all();
-  const byName = new Map<string, Terrace[]>();
-  for (const one of downloaded) byName.set(one.name, [...(byName.get(one.name) ?? []), one]);
+  const byName = groupBy(downloaded, ({ name }) => name);
 
   const missing: string[] = [];
   const minutes: number[] = [];

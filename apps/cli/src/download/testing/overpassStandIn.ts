@@ -1,5 +1,5 @@
-import { bbox } from '@turf/bbox';
-import { BoxIndex } from './BoxIndex';
+import type { Bbox } from '@sunny/terraces';
+import { BoxIndex, boxOf } from '@sunny/venues';
 import { osmShapesOf, type OsmShape } from './osmShapesOf';
 import { readLayers } from './readLayers';
 import type { Answer, StandIn } from './types';
@@ -7,7 +7,7 @@ import type { Answer, StandIn } from './types';
 interface Element extends OsmShape {
   id: number;
   tags: Record<string, string>;
-  bounds: { minlat: number; minlon: number; maxlat: number; maxlon: number };
+  box: Bbox;
 }
 
 /** For features that have no OSM id. It is far above any real one. */
@@ -20,23 +20,24 @@ const STATEMENT =
   /^(nwr|wr)\["(\w+)"(?:([=~])"(.*)")?\](\(area\.nl\))?\(([\d.]+),([\d.]+),([\d.]+),([\d.]+)\);$/;
 
 export async function overpassStandIn(folder: string): Promise<StandIn> {
-  const index = new BoxIndex<Element>();
+  const all: Element[] = [];
   let nextId = FIRST_INVENTED_ID;
   await readLayers(folder, ['venues', 'streets', 'water'], ({ id, properties, geometry }) => {
     if (!geometry) return;
-    const [minlon, minlat, maxlon, maxlat] = bbox(geometry);
     const given = Object.entries(properties).flatMap(([key, value]) =>
       value === null ? [] : [[key, String(value)]],
     );
     for (const shape of osmShapesOf(geometry, 'highway' in properties)) {
-      index.add(geometry, {
+      all.push({
         ...shape,
         id: Number(String(id).replace(`${shape.type}/`, '')) || nextId++,
         tags: { ...Object.fromEntries(given), ...shape.tags },
-        bounds: { minlat, minlon, maxlat, maxlon },
+        box: boxOf(geometry),
       });
     }
   });
+  // By bounding box, so it can return a little more than the real service would.
+  const index = new BoxIndex(all, ({ box }) => box);
 
   return ({ query = '', headers }) => {
     if (!/^(?!axios|node|curl|Mozilla)./.test(headers['user-agent'] ?? '')) {
@@ -51,7 +52,8 @@ export async function overpassStandIn(folder: string): Promise<StandIn> {
       if (inArea && !area) continue;
       const fits = (tag: string) =>
         operator === '~' ? new RegExp(value).test(tag) : !operator || tag === value;
-      for (const element of index.search([west, south, east, north].map(Number))) {
+      const box: Bbox = [Number(west), Number(south), Number(east), Number(north)];
+      for (const element of index.touching(box)) {
         const tag = element.tags[key];
         if (types === 'wr' && element.type === 'node') continue;
         if (tag !== undefined && fits(tag)) found.add(element);
@@ -63,14 +65,14 @@ export async function overpassStandIn(folder: string): Promise<StandIn> {
   };
 }
 
-function printed({ type, id, tags, bounds, fields }: Element, detail?: string, shape?: string) {
+function printed({ type, id, tags, box, fields }: Element, detail?: string, shape?: string) {
+  const [minlon, minlat, maxlon, maxlat] = box;
   if (type === 'node') return { type, id, ...fields, tags };
   if (shape === 'center') {
-    const { minlat, minlon, maxlat, maxlon } = bounds;
     return { type, id, center: { lat: (minlat + maxlat) / 2, lon: (minlon + maxlon) / 2 }, tags };
   }
   const hasShape = type === 'way' || detail === 'body';
-  return { type, id, bounds, ...(hasShape && fields), tags };
+  return { type, id, bounds: { minlat, minlon, maxlat, maxlon }, ...(hasShape && fields), tags };
 }
 
 export function htmlError(status: number, text: string): Answer {
