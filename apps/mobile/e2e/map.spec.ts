@@ -45,6 +45,7 @@ test('the screen shows yellow, grey and dimmed dots, and drops a closed venue', 
   await expectColour(page, closing, GROUND.light);
   await slideTo(page, '23:00');
   await expectColour(page, sunny, lightColors.night);
+  await expectColour(page, closing, lightColors.night);
   await slideTo(page, '13:00');
   await expectColour(page, closing, lightColors.sun);
 });

@@ -28,8 +28,8 @@ export function drawnPins(page: Page): Promise<DrawnPin[]> {
     const pins = new Map<string, DrawnPin>();
     for (const pin of map.queryRenderedFeatures({ layers: ['plain-pins', 'emphasised-pins'] })) {
       // `layer.paint` holds the values as they were worked out for this feature.
-      const paint = pin.layer.paint as Record<string, unknown>;
-      if (paint['circle-opacity'] === 0 || pin.geometry.type !== 'Point') continue;
+      const paint = pin.layer.paint as { 'circle-color': { a: number } };
+      if (paint['circle-color'].a === 0 || pin.geometry.type !== 'Point') continue;
       const { x, y } = map.project(pin.geometry.coordinates as [number, number]);
       const { terraceId } = pin.properties;
       pins.set(terraceId, {

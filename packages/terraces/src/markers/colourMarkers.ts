@@ -25,6 +25,8 @@ export function colourMarkers(
   function looksOf(rows: readonly number[]): (PinLook | null)[] {
     return moment.statesOf(rows).map((state, index) => {
       const row = rows[index]!;
+      // Nearly everything is closed before dawn, and an empty map would look like missing data.
+      if (state === 'night') return PLAIN.night;
       if (!moment.passes(row, 'openOnly', filters)) return null;
       const isEmphasised = state === wanted && moment.passes(row, 'minStayMinutes', filters);
       return (isEmphasised ? EMPHASISED : PLAIN)[state];

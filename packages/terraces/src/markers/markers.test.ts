@@ -65,8 +65,8 @@ const isOfKind = (terrace, { categories, confirmedOnly }) =>
 
 /** A pin's look, worked out from the terrace alone. */
 function expectedLook(terrace, atMs, { mode, minStayMinutes, openOnly }) {
-  if (openOnly && openState(terrace, atMs) === 'closed') return null;
   const state = sunStateAt(terrace, atMs);
+  if (state !== 'night' && openOnly && openState(terrace, atMs) === 'closed') return null;
   const isEmphasised =
     state === (mode === 'sun' ? 'sunny' : 'shade') &&
     stateUntil(terrace, atMs) >= floorToSample(atMs) + minStayMinutes * 60_000;

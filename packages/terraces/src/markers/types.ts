@@ -38,7 +38,7 @@ export interface ClusterLook {
 
 /** How a layout's markers look at one moment, in the layout's order. */
 export interface MarkerLooks {
-  /** Null for a pin that is left out, because its venue is closed. */
+  /** Null for a pin that is left out, because its venue is closed while the sun is up. */
   readonly pins: readonly (PinLook | null)[];
   readonly clusters: readonly ClusterLook[];
 }

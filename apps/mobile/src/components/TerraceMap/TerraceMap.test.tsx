@@ -38,10 +38,13 @@ test('250 native pins through all 69 slider steps: colours change, no marker rem
   for (const minute of SLIDER_STEPS) {
     const atMs = instantOf('2027-06-21', minute);
     await map.change({ atMs });
-    const open = terraces.filter(({ hours }) => !hours || (minute >= 720 && minute < 1080));
+    const isAfternoon = minute >= 720 && minute < 1080;
+    const expected = terraces.filter(
+      (one) => !one.hours || isAfternoon || sunStateAt(one, atMs) === 'night',
+    );
     const drawn = shownMarkers().map(({ props }) => [props.identifier, props.pinColor]);
     expect(Object.fromEntries(drawn)).toEqual(
-      Object.fromEntries(open.map((one) => [one.id, COLOURS[sunStateAt(one, atMs)]])),
+      Object.fromEntries(expected.map((one) => [one.id, COLOURS[sunStateAt(one, atMs)]])),
     );
     for (const [, colour] of drawn) seenColours.add(colour);
   }

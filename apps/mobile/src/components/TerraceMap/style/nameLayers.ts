@@ -13,7 +13,7 @@ const NAME: ExpressionSpecification = ['coalesce', ['get', 'name:latin'], ['get'
 function alongLine(font: string): SymbolLayerSpecification['layout'] {
   return {
     'symbol-placement': 'line',
-    'symbol-spacing': 420,
+    'symbol-spacing': 600,
     'text-field': NAME,
     'text-font': [font],
     'text-size': ['interpolate', ['linear'], ['zoom'], 14, 10, 18, 13],
@@ -39,7 +39,7 @@ export function nameLayers(palette: MapPalette): LayerSpecification[] {
       type: 'symbol',
       source,
       'source-layer': 'waterway',
-      minzoom: 14,
+      minzoom: 15.5,
       filter: classIsOneOf(['river', 'canal']),
       layout: alongLine('Noto Sans Italic'),
       paint: { 'text-color': palette.waterName },

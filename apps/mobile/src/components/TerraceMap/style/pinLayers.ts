@@ -49,11 +49,11 @@ export function pinLayers(colors: Colors, palette: MapPalette): CircleLayerSpeci
 
   // Every pin is in both layers and shows in one: only paint can follow a feature's state.
   function pins(id: string, isEmphasised: boolean, radiusPt: number): CircleLayerSpecification {
-    const opacity: ExpressionSpecification = [
+    const ifShown = (color: ExpressionSpecification): ExpressionSpecification => [
       'case',
       ['==', look('isEmphasised'), isEmphasised],
-      1,
-      0,
+      color,
+      'transparent',
     ];
     const shadeEdge = isEmphasised ? colors.text : palette.shadeRim;
     return {
@@ -62,11 +62,9 @@ export function pinLayers(colors: Colors, palette: MapPalette): CircleLayerSpeci
       source: SOURCES.pins,
       paint: {
         'circle-radius': scaled(radiusPt),
-        'circle-color': fill,
-        'circle-opacity': opacity,
+        'circle-color': ifShown(fill),
         'circle-stroke-width': scaled(1.2),
-        'circle-stroke-color': byState(palette.sunnyRim, shadeEdge, palette.nightRim),
-        'circle-stroke-opacity': opacity,
+        'circle-stroke-color': ifShown(byState(palette.sunnyRim, shadeEdge, palette.nightRim)),
       },
     };
   }
