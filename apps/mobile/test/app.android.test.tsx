@@ -7,7 +7,7 @@ import { rowNames } from './onScreen';
 import { renderApp, restartApp } from './renderApp';
 import { resume, settle } from './time';
 import { terrace } from './town';
-import { tap } from './user';
+import { search, tap } from './user';
 
 const THREE_NEAREST = ['Morning', 'Square', 'Quay'];
 const isOnMap = () => screen.queryByText('Sunny near me') !== null;
@@ -92,6 +92,16 @@ describe('the back button', () => {
     await tap('Settings');
     await pressBack();
     expect(isOnMap()).toBe(true);
+    expect(exitApp).not.toHaveBeenCalled();
+    await pressBack();
+    expect(exitApp).toHaveBeenCalled();
+  });
+
+  test('closes the search results before it leaves the app', async () => {
+    await renderApp();
+    await search('Square');
+    await pressBack();
+    expect(screen.queryByLabelText('Search results')).toBeNull();
     expect(exitApp).not.toHaveBeenCalled();
     await pressBack();
     expect(exitApp).toHaveBeenCalled();

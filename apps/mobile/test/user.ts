@@ -13,7 +13,7 @@ export const tapPin = (name: string) => tap(new RegExp(`^${name}, `));
 
 export async function dragSliderTo(time: string) {
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
-  fireEvent(screen.getByLabelText('Time of day'), 'valueChange', hours * 60 + minutes);
+  fireEvent(screen.getByTestId('slider'), 'valueChange', hours * 60 + minutes);
   await settle();
 }
 

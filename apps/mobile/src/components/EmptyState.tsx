@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../contexts/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, space } from '../theme/tokens';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -15,6 +16,7 @@ interface Props {
 
 export function EmptyState({ icon, title, hint, actions = [] }: Props) {
   const { colors } = useTheme();
+  useAnnouncement(title);
   const isNight = icon === 'moon';
   return (
     <View style={styles.state}>

@@ -6,6 +6,7 @@ import { Text } from '../components/Text';
 import { useDataset } from '../contexts/DatasetContext';
 import { useStrings } from '../contexts/LanguageContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { storageProblemDismissed } from '../store/storageSlice';
 import { space } from '../theme/tokens';
@@ -18,6 +19,7 @@ export function AppNotices({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const isDemo = useDataset().info.demo !== undefined;
   const problem = useAppSelector((state) => state.storage.problem);
+  useAnnouncement(problem !== null && app.storage[problem]);
   const hasNotice = isDemo || problem !== null;
   const insetsBelow = useMemo(
     () => (hasNotice ? { ...insets, top: 0 } : insets),

@@ -19,7 +19,13 @@ export function Pages() {
   return (
     <Stack.Navigator
       screenLayout={stackScene}
-      screenOptions={{ headerShown: false, animation, presentation: STACK_PRESENTATION }}
+      screenOptions={{
+        headerShown: false,
+        animation,
+        presentation: STACK_PRESENTATION,
+        // From iOS 26 a swipe anywhere goes back by default, which would take over a drag of the slider.
+        fullScreenGestureEnabled: false,
+      }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen

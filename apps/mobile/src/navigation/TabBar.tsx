@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -14,13 +14,17 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'settings',
 };
 
+/** VoiceOver knows no tab role: it announces the buttons of a tab bar as tabs. */
+const IS_IOS = Platform.OS === 'ios';
+
 /** Unlike the stock bar, this one grows with large text. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const strings = useStrings();
   const { colors } = useTheme();
   return (
     <View
-      role="tablist"
+      role={IS_IOS ? undefined : 'tablist'}
+      accessibilityRole={IS_IOS ? 'tabbar' : undefined}
       aria-label={strings.tabs.label}
       style={[
         styles.bar,
@@ -33,7 +37,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={IS_IOS ? 'button' : 'tab'}
             aria-selected={isOpen}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

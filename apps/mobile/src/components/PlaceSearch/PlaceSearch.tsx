@@ -7,6 +7,7 @@ import { space } from '../../theme/tokens';
 import { FiltersButton } from '../FiltersButton';
 import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
+import { useBackButton } from './useBackButton';
 import { useSearchResults, type SearchResult } from './useSearchResults';
 
 interface Props {
@@ -32,6 +33,8 @@ export function PlaceSearch({ children, onSearching }: Props) {
     dispatch(mapSentTo(camera));
     if (terraceId) navigation.navigate('Terrace', { terraceId });
   }
+
+  useBackButton(text !== '', () => type(''));
 
   const [first] = search.results;
   return (

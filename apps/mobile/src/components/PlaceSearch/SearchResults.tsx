@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { shadow, space } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Row } from '../Row';
@@ -13,12 +14,13 @@ interface Props extends ReturnType<typeof useSearchResults> {
 export function SearchResults({ results, isSearching, hasPlaces, onChoose }: Props) {
   const { search } = useStrings();
   const status = isSearching ? search.searching : results.length === 0 && search.nothing;
+  useAnnouncement(!isSearching && status);
   return (
     <Card role="group" aria-label={search.results} style={styles.card}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
+
         contentContainerStyle={styles.content}
       >
         {results.map((result) => (

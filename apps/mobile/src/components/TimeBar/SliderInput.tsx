@@ -1,35 +1,46 @@
 import Slider from '@react-native-community/slider';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { SLIDER } from '../../store/viewSlice';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import type { SliderInputProps } from './types';
 
-/** The thumb and its gestures. The track is drawn underneath. */
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/**
+ * The thumb and its gestures. The track is drawn underneath. Screen readers get the view around
+ * the slider, which itself passes no accessibility action on and is not adjustable on iOS.
+ */
 export function SliderInput({ minute, label, spokenValue, onChange }: SliderInputProps) {
   const { colors } = useTheme();
-  const stepTo = (next: number) =>
-    onChange(Math.min(SLIDER.lastMinute, Math.max(SLIDER.firstMinute, next)));
   return (
-    <Slider
+    <View
+      accessible
+      // iOS has no trait for role="slider".
+      accessibilityRole="adjustable"
       accessibilityLabel={label}
       accessibilityValue={{ text: spokenValue }}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        stepTo(minute + (actionName === 'increment' ? 1 : -1) * SLIDER.stepMinutes)
+        onChange(minute + (actionName === 'increment' ? 1 : -1) * SLIDER.stepMinutes)
       }
-      minimumValue={SLIDER.firstMinute}
-      maximumValue={SLIDER.lastMinute}
-      step={SLIDER.stepMinutes}
-      value={minute}
-      onValueChange={onChange}
-      tapToSeek
-      minimumTrackTintColor="transparent"
-      maximumTrackTintColor="transparent"
-      // iOS has a white thumb with a shadow of its own; Android's is flat.
-      thumbTintColor={Platform.OS === 'android' ? colors.text : undefined}
-      style={styles.slider}
-    />
+    >
+      <Slider
+        testID="slider"
+        importantForAccessibility="no"
+        minimumValue={SLIDER.firstMinute}
+        maximumValue={SLIDER.lastMinute}
+        step={SLIDER.stepMinutes}
+        value={minute}
+        onValueChange={onChange}
+        tapToSeek
+        minimumTrackTintColor="transparent"
+        maximumTrackTintColor="transparent"
+        // iOS has a white thumb with a shadow of its own; Android's is flat.
+        thumbTintColor={Platform.OS === 'android' ? colors.text : undefined}
+        style={styles.slider}
+      />
+    </View>
   );
 }
 

@@ -1,0 +1,51 @@
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { fakeNetwork } from './fakes/fakeNetwork';
+import { chosenTime } from './onScreen';
+import { renderApp } from './renderApp';
+import { settle } from './time';
+import { search, tap } from './user';
+
+const slider = () => screen.getByRole('adjustable', { name: 'Time of day' });
+
+async function adjust(actionName) {
+  // Called on the native view, as the phone does: fireEvent would also find a handler further up.
+  act(() => slider().props.onAccessibilityAction({ nativeEvent: { actionName } }));
+  await settle();
+}
+
+const announced = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions);
+const announcements = () => announced.mock.calls.map(([text]) => text);
+beforeEach(() => announced.mockClear());
+
+test('a swipe up or down moves the slider a step, speaks its time and stops at the end', async () => {
+  await renderApp({ at: '2027-06-21 22:30' });
+  await adjust('decrement');
+  expect(slider()).toHaveAccessibilityValue({ text: 'Today at 22:15' });
+  for (let step = 0; step < 4; step++) await adjust('increment');
+  expect(chosenTime()).toBe('23:00');
+});
+
+test('the tabs are buttons, of which the open one is selected', async () => {
+  await renderApp();
+  await tap('Favourites');
+  expect(screen.getByRole('button', { name: 'Favourites' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Map' })).not.toBeSelected();
+});
+
+test('an empty list and a search without results are announced', async () => {
+  fakeNetwork.isOffline = true;
+  await renderApp({ at: '2027-12-15 22:00' });
+  await search('nowhere');
+  await tap('Clear search');
+  await tap('Sunny near me');
+  expect(announcements().slice(-2)).toEqual(['No place found', 'The sun is down']);
+});
+
+test('only a swipe from the edge goes back, so that a drag of the slider does not', async () => {
+  await renderApp();
+  await tap('Sunny near me');
+  await tap('Square');
+  const screens = screen.root.findAll((node) => node.type === 'RNSScreen');
+  expect(String(screens.at(-1).props.fullScreenSwipeEnabled)).toBe('false');
+});
