@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { ClockProvider } from './contexts/ClockContext';
 import { DatasetProvider } from './contexts/DatasetContext';
 import { LanguageProvider } from './contexts/LanguageContext';
@@ -47,15 +46,18 @@ export function App() {
   );
 }
 
+/** A phone's browser can turn sideways, notch and all. Pages see to the top and the bottom. */
+const SIDES = ['left', 'right'] as const;
+
 function Window({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <View role="main" style={{ flex: 1, backgroundColor: colors.page }}>
+        <SafeAreaView role="main" edges={SIDES} style={{ flex: 1, backgroundColor: colors.page }}>
           <ErrorBoundary FallbackComponent={CrashPage}>{children}</ErrorBoundary>
-        </View>
+        </SafeAreaView>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

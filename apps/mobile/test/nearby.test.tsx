@@ -5,7 +5,7 @@ import { mapCentre, rowNames, rows } from './onScreen';
 import { renderApp } from './renderApp';
 import { pass, resume } from './time';
 import { COURTYARD, DOMPLEIN, EVENING, terrace } from './town';
-import { tap } from './user';
+import { dragSliderTo, tap } from './user';
 
 async function openNearby(start?) {
   await renderApp(start);
@@ -27,6 +27,15 @@ describe('an empty list', () => {
     await openNearby({ at });
     await tap(label);
     expect(rowNames()).toEqual(['Morning', 'Square', 'Quay']);
+  });
+
+  test('on a look back at this morning goes to its first sun, not to now', async () => {
+    await renderApp({ at: '2027-12-15 14:00', terraces: [terrace('Open', 50)] });
+    await dragSliderTo('07:00');
+    await tap('Sunny near me');
+    await tap(/^First sun today at 08:/);
+    expect(screen.getByText(/^Today at 08:/)).toBeVisible();
+    expect(rowNames()).toEqual(['Open']);
   });
 
   test.each([

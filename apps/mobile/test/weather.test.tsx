@@ -55,3 +55,12 @@ test('with no forecast after 8 s, the cloud layer is hidden and a note says so',
   expect(screen.getByText('Cloud forecast unavailable')).toBeVisible();
   expect(screen.queryAllByTestId('strip-cloud')).toEqual([]);
 });
+
+test('the strip has no cloud legend on a day that the forecast does not reach', async () => {
+  await renderApp({ at: '2027-06-21 13:00' });
+  await tapPin('Square');
+  expect(screen.getByText('Cloud cover')).toBeVisible();
+  fakeNetwork.isOffline = true;
+  await resume('2027-06-23 13:00');
+  expect(screen.queryByText('Cloud cover')).toBeNull();
+});

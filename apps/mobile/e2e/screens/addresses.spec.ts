@@ -26,6 +26,18 @@ test('pages and tabs have addresses that survive back, forward and reload', asyn
   await expect(title(page)).toHaveText('Settings');
 });
 
+test('back retraces the tabs', async ({ page, open }) => {
+  await open('2027-06-21 12:00');
+  for (const name of ['Favourites', 'Settings']) {
+    await tab(page, name).click();
+    await expect(page).toHaveURL(new RegExp(`page=${name}$`, 'i'));
+  }
+  await page.goBack();
+  await expect(title(page)).toHaveText('Favourites');
+  await page.goBack();
+  await expect(button(page, 'Sunny near me')).toBeVisible();
+});
+
 test('a shared link opens its terrace at its time', async ({ page, open }) => {
   await open('2027-06-21 09:00', '?terrace=het-raam&at=2027-06-21T13:20');
   await expect(part(page, 'terrace-state')).toContainText('In the sun until 14:25Today at 13:20');

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../contexts/LayoutContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { radius, shadow, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -18,13 +19,17 @@ interface Props extends Action {
 
 export function Button({ label, onPress, icon, kind = 'main', isFloating = false }: Props) {
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const tone = kind === 'main' ? 'onSun' : 'text';
   const ground =
     kind === 'main'
       ? { backgroundColor: colors.sun, borderColor: colors.sun }
       : { backgroundColor: colors.card, borderColor: colors.line };
   return (
-    <Touchable onPress={onPress} style={[styles.button, ground, isFloating && styles.floating]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.button, ground, isNarrow && styles.narrow, isFloating && styles.floating]}
+    >
       {icon && <Icon name={icon} tone={tone} size={20} />}
       <Text variant="strong" tone={tone} style={styles.label}>
         {label}
@@ -45,6 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: 25,
     borderWidth: 1,
   },
+  narrow: { paddingHorizontal: space.md },
   floating: { flexShrink: 1, borderRadius: radius.pill, boxShadow: shadow.floating },
   label: { flexShrink: 1, textAlign: 'center' },
 });

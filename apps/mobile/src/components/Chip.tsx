@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../contexts/LayoutContext';
 import { useTheme } from '../contexts/ThemeContext';
-import { radius, shadow, space } from '../theme/tokens';
+import { radius, shadow, space, TOUCH_SIZE } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,12 +15,23 @@ interface Props {
 
 export function Chip({ label, isOn, onPress, role = 'checkbox' }: Props) {
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   const isChosenMode = isOn && role === 'radio';
   return (
     <Touchable role={role} aria-checked={isOn} onPress={onPress} style={styles.target}>
-      <View style={[styles.chip, { backgroundColor: isOn ? colors.text : colors.card }]}>
+      <View
+        style={[
+          styles.chip,
+          isNarrow && styles.narrow,
+          { backgroundColor: isOn ? colors.text : colors.card },
+        ]}
+      >
         {isOn && !isChosenMode && <Icon name="check" size={14} tone="page" />}
-        <Text variant="label" tone={isOn ? 'page' : 'text'} style={styles.label}>
+        <Text
+          variant={isNarrow ? 'smallLabel' : 'label'}
+          tone={isOn ? 'page' : 'text'}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -40,5 +52,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     boxShadow: shadow.floating,
   },
+  narrow: { minWidth: TOUCH_SIZE, paddingHorizontal: space.sm, gap: 2 },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../contexts/LayoutContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { shadow, space } from '../theme/tokens';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ interface Props<Value> {
 /** One choice out of a few, all in sight. */
 export function Segmented<Value extends string | number>(props: Props<Value>) {
   const { colors } = useTheme();
+  const { isNarrow } = useLayout();
   return (
     <View
       role="radiogroup"
@@ -34,6 +36,7 @@ export function Segmented<Value extends string | number>(props: Props<Value>) {
             <View
               style={[
                 styles.segment,
+                isNarrow && styles.narrow,
                 isChosen && [styles.chosen, { backgroundColor: colors.raised }],
               ]}
             >
@@ -58,5 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: 19,
   },
+  narrow: { paddingHorizontal: 6 },
   chosen: { boxShadow: shadow.card },
 });

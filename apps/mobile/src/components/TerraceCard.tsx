@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../contexts/LanguageContext';
 import { describeDoubts } from '../i18n/describeDoubts';
+import { describePlace } from '../i18n/describePlace';
 import { joinFacts } from '../i18n/joinFacts';
 import { space } from '../theme/tokens';
 import { Card } from './Card';
@@ -15,6 +16,8 @@ import { Touchable } from './Touchable';
 interface Props {
   terrace: Terrace;
   atMs: number;
+  /** For lists whose terraces may be in another town than the user. */
+  namesTown: boolean;
   /** Stands to the right of the name. */
   corner: ReactNode;
   /** The line under the strip. */
@@ -22,7 +25,7 @@ interface Props {
 }
 
 /** A terrace in a list, which opens its page. */
-export function TerraceCard({ terrace, atMs, corner, children }: Props) {
+export function TerraceCard({ terrace, atMs, namesTown, corner, children }: Props) {
   const navigation = useNavigation();
   const strings = useStrings();
   const doubts = describeDoubts(terrace, strings);
@@ -42,7 +45,7 @@ export function TerraceCard({ terrace, atMs, corner, children }: Props) {
           <Text variant="small" tone="quietText">
             {joinFacts(
               strings.categories[terrace.category],
-              terrace.address ?? terrace.municipality,
+              namesTown ? describePlace(terrace) : (terrace.address ?? terrace.municipality),
             )}
           </Text>
         </View>

@@ -20,31 +20,33 @@ export function WeatherLine({ weather }: { weather: ReturnType<typeof useForecas
   const { atMs } = useMoment();
   const { status, forecast, isStale } = weather;
   if (!forecast) {
-    return <Lines now={strings.weather[status === 'loading' ? 'loading' : 'unavailable']} />;
+    return <Lines sky={strings.weather[status === 'loading' ? 'loading' : 'unavailable']} />;
   }
   const sky = describeSky(forecast, atMs, strings) ?? strings.weather.unavailable;
-  return (
-    <Lines
-      now={joinFacts(sky, describeWindAndRain(forecast, atMs, strings))}
-      age={joinFacts(describeAge(forecast, nowMs, strings), isStale && strings.weather.stale)}
-    />
+  // The sky's words differ most in length. On a line of their own they never wrap, so the slider
+  // above them stays in place during a drag.
+  const details = joinFacts(
+    describeWindAndRain(forecast, atMs, strings),
+    describeAge(forecast, nowMs, strings),
+    isStale && strings.weather.stale,
   );
+  return <Lines sky={sky} details={details} />;
 }
 
-const Lines = memo(function Lines({ now, age }: { now: string; age?: string }) {
+const Lines = memo(function Lines({ sky, details }: { sky: string; details?: string }) {
   return (
     <Spread style={styles.row}>
       <View style={styles.words}>
-        <Text variant="caption" tone={age ? 'text' : 'quietText'}>
-          {now}
+        <Text variant="caption" tone={details ? 'text' : 'quietText'}>
+          {sky}
         </Text>
-        {age && (
+        {details && (
           <Text variant="caption" tone="quietText">
-            {age}
+            {details}
           </Text>
         )}
       </View>
-      {age && <ExternalLink url={OPEN_METEO_URL}>Open-Meteo</ExternalLink>}
+      {details && <ExternalLink url={OPEN_METEO_URL}>Open-Meteo</ExternalLink>}
     </Spread>
   );
 });

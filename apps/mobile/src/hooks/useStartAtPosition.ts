@@ -1,4 +1,4 @@
-import { AMSTERDAM, distanceBetween, boxHolds } from '@sunny/terraces';
+import { AMSTERDAM, boxHolds, distanceBetween } from '@sunny/terraces';
 import { useEffect, useRef } from 'react';
 import { useDataset } from '../contexts/DatasetContext';
 import { useLocation } from '../contexts/LocationContext';
@@ -9,22 +9,23 @@ import { ZOOM } from '../theme/zoom';
 /** A map that has drifted less than this from where it starts counts as untouched. */
 const UNTOUCHED_M = 150;
 
-/** Sends the map to the user's first position, unless it was moved already or has no data there. */
+/**
+ * Sends the map to the user's first position, unless it was moved already or has no data there.
+ * A terrace that was opened before the position came goes first.
+ */
 export function useStartAtPosition(): void {
   const store = useAppStore();
-  const { bbox } = useDataset().info;
+  const dataset = useDataset();
   const { position } = useLocation();
   const isDone = useRef(false);
   useEffect(() => {
     if (!position || isDone.current) return;
     isDone.current = true;
-    const { target, mapCenter } = store.getState().view;
-    if (
-      !target &&
-      distanceBetween(mapCenter, AMSTERDAM) < UNTOUCHED_M &&
-      boxHolds(bbox, position)
-    ) {
-      store.dispatch(mapSentTo({ center: position, zoom: ZOOM.street }));
-    }
-  }, [position, bbox, store]);
+    const { target, mapCenter, markedId } = store.getState().view;
+    if (target || distanceBetween(mapCenter, AMSTERDAM) >= UNTOUCHED_M) return;
+    const { lat, lon } = (markedId && dataset.byId(markedId)) || position;
+    const center = { lat, lon };
+    if (boxHolds(dataset.info.bbox, center))
+      store.dispatch(mapSentTo({ center, zoom: ZOOM.street }));
+  }, [position, dataset, store]);
 }

@@ -149,6 +149,8 @@ export const en = {
       sun: 'No sun on terraces in this area at this time',
       shade: 'No shade on terraces in this area at this time',
     },
+    noTerracesInView: 'No terraces in this area',
+    wider: 'Look further around',
     noData: 'No terrace data here yet',
     noDataHint: 'Search for a Dutch town to see its terraces.',
     hourLater: 'One hour later',

@@ -146,6 +146,8 @@ export const nl: Strings = {
       sun: 'Op dit tijdstip geen zon op terrassen in dit gebied',
       shade: 'Op dit tijdstip geen schaduw op terrassen in dit gebied',
     },
+    noTerracesInView: 'Geen terrassen in dit gebied',
+    wider: 'Zoek in een groter gebied',
     noData: 'Hier zijn nog geen terrasgegevens',
     noDataHint: 'Zoek een Nederlandse plaats om de terrassen te zien.',
     hourLater: 'Een uur later',

@@ -47,5 +47,5 @@ export function Navigation() {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   whole: { flex: 1 },
-  panel: { width: PANEL_WIDTH, borderRightWidth: 1 },
+  panel: { width: '50%', maxWidth: PANEL_WIDTH, borderRightWidth: 1 },
 });

@@ -1,17 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { AMSTERDAM } from '@sunny/terraces';
 import { currentMinute } from '../services/clock';
+import { ZOOM } from '../theme/zoom';
 import type { Camera, Day, MapView, TimeChoice, ViewState } from '../types/view';
 import { afterTick, atInstant, now, onSlider, SLIDER } from './timeChoice';
 import { viewAround } from './viewAround';
 
 export { SLIDER };
 
-const FIRST_ZOOM = 15;
-
 const initialState = (): ViewState => ({
   ...now(currentMinute()),
-  ...viewAround({ center: AMSTERDAM, zoom: FIRST_ZOOM }),
+  ...viewAround({ center: AMSTERDAM, zoom: ZOOM.street }),
   target: null,
 });
 
@@ -35,7 +34,11 @@ export const viewSlice = createSlice({
       if (view.minuteOfDay >= SLIDER.lastMinute) return;
       Object.assign(view, onSlider(view.day, view.minuteOfDay + 60, view.nowMs));
     },
-    /** For links and "tomorrow's first sun". A past time, or one after tomorrow, gives now. */
+    /** Any minute, also off the slider's steps or earlier today. */
+    timeChosen(view, { payload }: PayloadAction<Pick<ViewState, 'day' | 'minuteOfDay'>>) {
+      Object.assign(view, payload, { isNow: false });
+    },
+    /** For links. A past time, or one after tomorrow, gives now. */
     momentChosen: {
       // A link can wake the app before its clock has ticked.
       prepare: (epochMs: number) => ({ payload: atInstant(epochMs, currentMinute()) }),
@@ -63,6 +66,7 @@ export const {
   minuteChosen,
   nowChosen,
   hourStepped,
+  timeChosen,
   momentChosen,
   mapMoved,
   mapSentTo,

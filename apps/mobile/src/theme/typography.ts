@@ -10,10 +10,12 @@ const style = (size: number, line: number, fontWeight: TextStyle['fontWeight']):
 export const typography = {
   title: { ...style(28, 34, '700'), letterSpacing: -0.5 },
   clock: { ...style(28, 34, '700'), letterSpacing: -0.5, fontVariant: ['tabular-nums'] },
+  smallClock: { ...style(20, 26, '700'), fontVariant: ['tabular-nums'] },
   heading: style(18, 24, '700'),
   strong: style(16, 22, '700'),
   body: style(16, 22, '400'),
   label: style(14, 18, '600'),
+  smallLabel: style(12, 16, '600'),
   small: style(14, 20, '400'),
   caption: style(12, 16, '400'),
 } satisfies Record<string, TextStyle>;

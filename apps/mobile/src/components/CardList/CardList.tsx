@@ -18,6 +18,7 @@ export function CardList<Item>(props: Omit<FlashListProps<Item>, 'keyExtractor'>
       {...props}
       {...useRowsInOrder(props.data)}
       keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
       maintainVisibleContentPosition={UNANCHORED}
       ItemSeparatorComponent={Gap}
       ListHeaderComponentStyle={styles.header}

@@ -2,11 +2,10 @@ import { hourAt, skyOf } from '@sunny/weather';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../contexts/ClockContext';
 import { useStrings } from '../../contexts/LanguageContext';
-import { useForecast } from '../../hooks/useForecast';
+import { useAreaForecast } from '../../hooks/useAreaForecast';
 import { useMoment } from '../../hooks/useMoment';
 import { describeAge } from '../../i18n/describeWeather';
 import { joinFacts } from '../../i18n/joinFacts';
-import { useAppSelector } from '../../store/hooks';
 import { space } from '../../theme/tokens';
 import { Card } from '../Card';
 import { IconLine } from '../IconLine';
@@ -16,7 +15,7 @@ export function CloudBadge() {
   const strings = useStrings();
   const nowMs = useNow();
   const { atMs } = useMoment();
-  const { forecast } = useForecast(useAppSelector((state) => state.view.mapCenter));
+  const { forecast } = useAreaForecast();
   if (!forecast || skyOf(hourAt(forecast, atMs)?.cloudCoverPct ?? null) !== 'cloudy') return null;
   return (
     <Card ground="night" testID="cloud-badge" style={styles.badge}>

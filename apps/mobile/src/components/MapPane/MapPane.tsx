@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useLayout } from '../../contexts/LayoutContext';
@@ -10,11 +10,9 @@ import { IconButton } from '../IconButton';
 import { NearMeButton } from '../NearMeButton';
 import { PlaceSearch } from '../PlaceSearch/PlaceSearch';
 import { TimeBar } from '../TimeBar/TimeBar';
-import { CloudBadge } from './CloudBadge';
 import { LiveMap } from './LiveMap';
 import { LocateButton } from './LocateButton';
-import { LocationBanner } from './LocationBanner';
-import { SunDial } from './SunDial';
+import { MapSigns } from './MapSigns';
 
 /** The search field and one row of chips. */
 const TOP_CONTROLS_HEIGHT = 108;
@@ -24,7 +22,8 @@ export function MapPane() {
   const navigation = useNavigation();
   const strings = useStrings();
   const { top: safeTop } = useSafeAreaInsets();
-  const isWholePage = useLayout().map === 'page';
+  const { map, isSideways } = useLayout();
+  const isWholePage = map === 'page';
   const [isSearching, setIsSearching] = useState(false);
   const [dockHeight, setDockHeight] = useState(0);
   const insets = useMemo(
@@ -34,27 +33,22 @@ export function MapPane() {
         : { top: safeTop, bottom: 0 },
     [isWholePage, safeTop, dockHeight],
   );
-  const signs = (
-    <>
-      <LocationBanner />
-      <View style={styles.sky}>
-        <CloudBadge />
-        <SunDial />
-      </View>
-    </>
-  );
+
   return (
     <View style={styles.pane}>
       <LiveMap insets={insets} />
-      <View style={[styles.controls, { paddingTop: safeTop + space.md }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.controls, { paddingTop: safeTop + space.md }]}
+      >
         <View style={[styles.top, !isWholePage && styles.corner]}>
           {isWholePage ? (
             <PlaceSearch onSearching={setIsSearching}>
               <FilterChips />
-              {signs}
+              <MapSigns />
             </PlaceSearch>
           ) : (
-            signs
+            <MapSigns />
           )}
         </View>
         <View
@@ -72,12 +66,12 @@ export function MapPane() {
             ) : (
               <View style={styles.gap} />
             )}
-            <NearMeButton />
+            {!isSideways && <NearMeButton />}
             <LocateButton />
           </View>
           <TimeBar />
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </View>
   );
 }
@@ -96,7 +90,6 @@ const styles = StyleSheet.create({
   },
   top: { ...column, paddingHorizontal: space.md, paddingBottom: space.xs },
   corner: { alignSelf: 'flex-end' },
-  sky: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm, pointerEvents: 'none' },
   dock: { ...column, minHeight: 180, padding: space.sm, paddingTop: 0, gap: space.md },
   away: { display: 'none' },
   raised: { paddingBottom: 32 },

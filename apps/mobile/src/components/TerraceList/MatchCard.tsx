@@ -10,15 +10,17 @@ interface Props {
   match: Match;
   atMs: number;
   mode: Filters['mode'];
+  namesTown: boolean;
 }
 
-export function MatchCard({ match: { terrace, distanceM, untilMs }, atMs, mode }: Props) {
+export function MatchCard({ match, atMs, mode, namesTown }: Props) {
+  const { terrace, distanceM, untilMs } = match;
   const { sun, time } = useStrings();
   const language = useLanguage();
   const unit = useAppSelector((state) => state.settings.distanceUnit);
   const distance = <Text variant="strong">{formatDistance(distanceM, unit, language)}</Text>;
   return (
-    <TerraceCard terrace={terrace} atMs={atMs} corner={distance}>
+    <TerraceCard terrace={terrace} atMs={atMs} namesTown={namesTown} corner={distance}>
       <IconLine icon={mode} variant="strong" tone={mode === 'sun' ? 'sunText' : 'text'}>
         {sun.until[mode](formatTime(untilMs))}
       </IconLine>

@@ -7,15 +7,18 @@ interface Props {
   result: ListResult;
   atMs: number;
   mode: Filters['mode'];
+  namesTown?: boolean;
   header: ReactElement;
   empty: ReactElement | null;
 }
 
-export function MatchList({ result, atMs, mode, header, empty }: Props) {
+export function MatchList({ result, atMs, mode, namesTown = false, header, empty }: Props) {
   return (
     <CardList
       data={result.state === 'ok' ? result.matches : []}
-      renderItem={({ item }) => <MatchCard match={item} atMs={atMs} mode={mode} />}
+      renderItem={({ item }) => (
+        <MatchCard match={item} atMs={atMs} mode={mode} namesTown={namesTown} />
+      )}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
     />

@@ -8,14 +8,15 @@ import { hourStepped, SLIDER } from '../../store/viewSlice';
 import type { Action } from '../Button';
 import { EmptyState } from '../EmptyState';
 
-/** An empty list by day: names the filters that emptied it, and offers the next hour. */
-export function NoMatches({
-  title,
-  emptiedBy,
-}: {
+interface Props {
   title: string;
   emptiedBy: readonly FilterName[];
-}) {
+  /** Further ways out, offered last. */
+  more?: readonly Action[];
+}
+
+/** An empty list by day: names the filters that emptied it, and offers the next hour. */
+export function NoMatches({ title, emptiedBy, more = [] }: Props) {
   const strings = useStrings();
   const dispatch = useAppDispatch();
   const filters = useAppSelector((state) => state.filters);
@@ -33,5 +34,5 @@ export function NoMatches({
     });
   }
   const hint = emptiedBy.length > 0 ? strings.filters.emptiedBy(emptiedBy.map(nameOf)) : undefined;
-  return <EmptyState icon="search" title={title} hint={hint} actions={actions} />;
+  return <EmptyState icon="search" title={title} hint={hint} actions={[...actions, ...more]} />;
 }

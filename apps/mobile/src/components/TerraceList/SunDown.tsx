@@ -6,7 +6,7 @@ import { useDataset } from '../../contexts/DatasetContext';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useMoment } from '../../hooks/useMoment';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { momentChosen } from '../../store/viewSlice';
+import { timeChosen } from '../../store/viewSlice';
 import type { Action } from '../Button';
 import { EmptyState } from '../EmptyState';
 
@@ -34,7 +34,7 @@ export function SunDown({ place, remedy }: Props) {
     actions.unshift({
       icon: 'sunrise',
       label: strings.lists.firstSun(day, formatTime(firstSunMs)),
-      onPress: () => dispatch(momentChosen(firstSunMs)),
+      onPress: () => dispatch(timeChosen({ day, minuteOfDay: wallClock(firstSunMs).minuteOfDay })),
     });
   }
   return <EmptyState icon="moon" title={strings.sun.down} hint={remedy?.hint} actions={actions} />;

@@ -21,5 +21,7 @@ export function useTerracesInView(atMs: number, sort: Sort) {
     () => listInView(dataset, { bounds, from, atMs, filters, sort, limit: MOST_ROWS }),
     [dataset, bounds, from, atMs, filters, sort],
   );
-  return { result, from, isFromUser: from === position, mode: filters.mode };
+  const towns = result.state === 'ok' ? result.matches.map((m) => m.terrace.municipality) : [];
+  const spansTowns = new Set(towns).size > 1;
+  return { result, from, isFromUser: from === position, mode: filters.mode, spansTowns };
 }

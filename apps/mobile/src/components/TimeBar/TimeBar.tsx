@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { useLayout } from '../../contexts/LayoutContext';
 import { useForecast } from '../../hooks/useForecast';
 import { useAppSelector } from '../../store/hooks';
 import { shadow, space } from '../../theme/tokens';
@@ -9,12 +10,13 @@ import { TimeControl } from './TimeControl';
 /** The time control and the weather for the middle of the map. It scrolls when large text outgrows it. */
 export function TimeBar() {
   const place = useAppSelector((state) => state.view.mapCenter);
+  const { isSideways } = useLayout();
   const weather = useForecast(place);
   return (
     <Card testID="time-bar" style={styles.card}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <TimeControl place={place} forecast={weather.forecast} />
-        <WeatherLine weather={weather} />
+        {!isSideways && <WeatherLine weather={weather} />}
       </ScrollView>
     </Card>
   );

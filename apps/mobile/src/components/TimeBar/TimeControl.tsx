@@ -2,6 +2,7 @@ import { formatClock, type LatLon } from '@sunny/sun';
 import type { Forecast } from '@sunny/weather';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
+import { useLayout } from '../../contexts/LayoutContext';
 import { useMoment } from '../../hooks/useMoment';
 import { isDeviceInAmsterdamTime } from '../../services/clock';
 import { useAppDispatch } from '../../store/hooks';
@@ -19,11 +20,12 @@ export function TimeControl({ place, forecast }: { place: LatLon; forecast: Fore
   const { time } = useStrings();
   const dispatch = useAppDispatch();
   const { atMs, date, day, minuteOfDay, sliderMinute } = useMoment();
+  const { isNarrow } = useLayout();
   const clock = formatClock(minuteOfDay);
   return (
     <View>
       <Spread style={styles.head}>
-        <Text variant="clock" testID="chosen-time">
+        <Text variant={isNarrow ? 'smallClock' : 'clock'} testID="chosen-time">
           {clock}
         </Text>
         <DayButtons />

@@ -32,7 +32,7 @@ export function FavouriteRow({
   return (
     <SwipeToRemove onRemove={remove}>
       {terrace ? (
-        <TerraceCard terrace={terrace} atMs={nowMs} corner={<View style={styles.room} />}>
+        <TerraceCard terrace={terrace} atMs={nowMs} namesTown corner={<View style={styles.room} />}>
           <SunOutlook terrace={terrace} nowMs={nowMs} />
         </TerraceCard>
       ) : (

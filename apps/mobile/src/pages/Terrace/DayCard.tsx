@@ -1,6 +1,6 @@
 import { intervalsWhere, sunIntervals, sunStateAt } from '@sunny/sun';
 import { closedSpans, openState, type Terrace } from '@sunny/terraces';
-import { bestHours, type Forecast } from '@sunny/weather';
+import { bestHours, hourAt, type Forecast } from '@sunny/weather';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -56,7 +56,7 @@ export function DayCard({ terrace, forecast }: { terrace: Terrace; forecast: For
           {strings.terrace.bestHours(best.map(formatSpan).join(', '))}
         </IconLine>
       )}
-      <StripLegend hasCloud={forecast !== null} closed={closedLine[0]} />
+      <StripLegend hasCloud={hourAt(forecast, atMs) !== null} closed={closedLine[0]} />
     </Card>
   );
 }

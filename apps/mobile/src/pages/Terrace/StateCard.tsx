@@ -1,5 +1,5 @@
 import { formatTime, stateUntil, sunStateAt } from '@sunny/sun';
-import { closesAt, openState, type Terrace } from '@sunny/terraces';
+import type { Terrace } from '@sunny/terraces';
 import type { Forecast } from '@sunny/weather';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -7,8 +7,8 @@ import { IconLine } from '../../components/IconLine';
 import { Text } from '../../components/Text';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useMoment } from '../../hooks/useMoment';
+import { describeHours } from '../../i18n/describeHours';
 import { describeSky } from '../../i18n/describeWeather';
-import type { Strings } from '../../i18n/en';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../store/hooks';
 import { space } from '../../theme/tokens';
@@ -63,25 +63,6 @@ export function StateCard({ terrace, forecast }: { terrace: Terrace; forecast: F
       </IconLine>
     </Card>
   );
-}
-
-function describeHours(
-  terrace: Terrace,
-  atMs: number,
-  sunEndMs: number | undefined,
-  { terrace: words }: Strings,
-) {
-  const state = openState(terrace, atMs);
-  if (state === 'closed') return { text: words.closed, isWarning: true };
-  const closingMs = closesAt(terrace, atMs);
-  if (closingMs !== null && sunEndMs !== undefined && closingMs < sunEndMs) {
-    return { text: words.closesEarly(formatTime(closingMs)), isWarning: true };
-  }
-  if (state === 'unknown') return { text: words.hoursUnknown, isWarning: false };
-  return {
-    text: closingMs === null ? words.open : words.openUntil(formatTime(closingMs)),
-    isWarning: false,
-  };
 }
 
 const styles = StyleSheet.create({ card: { gap: space.xs, boxShadow: 'none' } });

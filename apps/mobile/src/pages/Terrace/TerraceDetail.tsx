@@ -7,6 +7,7 @@ import { PageTitle } from '../../components/PageTitle';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { useForecast } from '../../hooks/useForecast';
+import { describePlace } from '../../i18n/describePlace';
 import { joinFacts } from '../../i18n/joinFacts';
 import { openDirections } from '../../services/directions';
 import { DayCard } from './DayCard';
@@ -20,17 +21,16 @@ import { TimeCard } from './TimeCard';
 import { useMarkOnMap } from './useMarkOnMap';
 import { ViewCard } from './ViewCard';
 
-export function TerraceDetail({ terrace }: { terrace: Terrace }) {
+export function TerraceDetail({ terrace, isShared }: { terrace: Terrace; isShared: boolean }) {
   const strings = useStrings();
   const showToast = useShowToast();
   const weather = useForecast(terrace);
-  useMarkOnMap(terrace);
+  useMarkOnMap(terrace, isShared);
 
   async function giveDirections() {
     if (!(await openDirections(terrace))) showToast({ text: strings.terrace.mapsUnavailable });
   }
 
-  const place = [terrace.address, terrace.municipality].filter(Boolean).join(', ');
   const actions = (
     <>
       <ShareButton terrace={terrace} />
@@ -42,7 +42,7 @@ export function TerraceDetail({ terrace }: { terrace: Terrace }) {
       <PageScroll>
         <PageTitle
           title={terrace.name}
-          subtitle={joinFacts(strings.categories[terrace.category], place)}
+          subtitle={joinFacts(strings.categories[terrace.category], describePlace(terrace))}
         />
         <StateCard terrace={terrace} forecast={weather.forecast} />
         <DayCard terrace={terrace} forecast={weather.forecast} />

@@ -10,9 +10,11 @@ import { useLinkedMoment } from './useLinkedMoment';
 
 export function TerracePage({ route, navigation }: NativeStackScreenProps<StackRoutes, 'Terrace'>) {
   const strings = useStrings();
-  const terrace = useDataset().byId(route.params.terraceId);
-  useLinkedMoment(terrace && route.params.atMs);
-  if (terrace) return <TerraceDetail key={terrace.id} terrace={terrace} />;
+  const { terraceId, atMs } = route.params;
+  const terrace = useDataset().byId(terraceId);
+  useLinkedMoment(terrace && atMs);
+  if (terrace)
+    return <TerraceDetail key={terrace.id} terrace={terrace} isShared={atMs !== undefined} />;
   const toMap = {
     label: strings.actions.toMap,
     onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),

@@ -6,17 +6,20 @@ import { useAppStore } from '../../store/hooks';
 import { mapSentTo, terraceMarked } from '../../store/viewSlice';
 import { ZOOM } from '../../theme/zoom';
 
-/** Marks the terrace's pin, and brings a map beside the page to it when it is out of view. */
-export function useMarkOnMap({ id, lat, lon }: Terrace): void {
+/**
+ * Marks the terrace's pin, and brings the map to it when it is out of view there and either the
+ * map stands beside the page or the terrace came by a shared link.
+ */
+export function useMarkOnMap({ id, lat, lon }: Terrace, isShared: boolean): void {
   const store = useAppStore();
-  const isMapBeside = useLayout().map === 'beside';
+  const shouldShow = useLayout().map === 'beside' || isShared;
   useFocusEffect(
     useCallback(() => {
       store.dispatch(terraceMarked(id));
       const center = { lat, lon };
-      if (isMapBeside && !boxHolds(store.getState().view.bounds, center)) {
+      if (shouldShow && !boxHolds(store.getState().view.bounds, center)) {
         store.dispatch(mapSentTo({ center, zoom: ZOOM.terrace }));
       }
-    }, [id, isMapBeside, lat, lon, store]),
+    }, [id, shouldShow, lat, lon, store]),
   );
 }

@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+import {
+  button,
+  denyLocation,
+  part,
+  radio,
+  rows,
+  slider,
+  slideTo,
+  tickBox,
+} from '../support/actions';
+import { waitForPins } from '../support/mapPins';
+import { expect, test } from '../support/townTest';
+
+/** The pairs of controls and signs on the map's page that lie over each other. */
+const overlaps = (page: Page) =>
+  page.evaluate(() => {
+    const parts = [
+      ...document.querySelectorAll<HTMLElement>(
+        'button, [role=radio], [role=checkbox], [role=alert], [data-testid=cloud-badge], [data-testid=sun-dial], [data-testid=time-bar]',
+      ),
+    ].filter((each) => !each.closest('[data-testid=terrace-map], [data-testid=terrace-row]'));
+    const overlap = (a: DOMRect, b: DOMRect) =>
+      Math.min(a.right, b.right) - Math.max(a.left, b.left) > 1 &&
+      Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 1;
+    return parts.flatMap((a, index) =>
+      parts
+        .slice(index + 1)
+        .filter(
+          (b) => !a.contains(b) && overlap(a.getBoundingClientRect(), b.getBoundingClientRect()),
+        )
+        .map((b) => `${a.ariaLabel ?? a.innerText} / ${b.ariaLabel ?? b.innerText}`),
+    );
+  });
+
+for (const [locale, now, today, sun, openOnly] of [
+  ['en-GB', 'Now', 'Today', 'Sun', 'Open only'],
+  ['nl-NL', 'Nu', 'Vandaag', 'Zon', 'Alleen open'],
+] as const) {
+  test.describe(`at 320 points in ${locale}`, () => {
+    test.use({ viewport: { width: 320, height: 568 }, locale });
+
+    test('the controls keep to one line and clear of each other', async ({ page, open }) => {
+      await denyLocation(page);
+      await open('2027-06-21 11:00');
+      await waitForPins(page);
+      await expect(page.getByRole('alert')).toBeVisible();
+      expect(await overlaps(page)).toEqual([]);
+      for (const pair of [
+        [radio(page, today), button(page, now)],
+        [radio(page, sun), tickBox(page, openOnly)],
+      ]) {
+        const [first, last] = await Promise.all(pair.map((each) => each.boundingBox()));
+        expect(last!.y).toBeCloseTo(first!.y, -1);
+      }
+    });
+
+    test('the slider stays in place whatever the weather reads', async ({ page, open }) => {
+      await open('2027-06-21 11:00');
+      await expect(part(page, 'cloud-badge')).toBeVisible();
+      const { y } = (await slider(page).boundingBox())!;
+      await slideTo(page, '17:00');
+      await expect(part(page, 'cloud-badge')).toBeHidden();
+      expect((await slider(page).boundingBox())!.y).toBe(y);
+    });
+  });
+}
+
+test.describe('on a phone on its side', () => {
+  test.use({ viewport: { width: 667, height: 340 } });
+
+  test('the list sits beside a map whose middle is in sight', async ({ page, open }) => {
+    await open('2027-06-21 16:00');
+    await waitForPins(page);
+    await expect(rows(page).first()).toBeAttached();
+    expect(await overlaps(page)).toEqual([]);
+    expect((await part(page, 'time-bar').boundingBox())!.y).toBeGreaterThan(340 / 2);
+    await button(page, 'Sunny near me').click();
+    await expect(rows(page)).toHaveCount(3);
+  });
+});
