@@ -19,6 +19,7 @@ export { closedSpans, closesAt, openState, type OpenState } from './hours';
 export * from './limits';
 export { APP_LINK, formatLink, parseLink, type Link } from './links';
 export * from './markers';
+export { latOfY, lonOfX } from './markers/mercator';
 export * from './model';
 export { coverageOf, releaseProblems } from './queries/coverage';
 export { DEFAULT_FILTERS, type FilterName, type Filters } from './queries/filters';

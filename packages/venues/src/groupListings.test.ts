@@ -68,6 +68,11 @@ describe('one venue', () => {
     expect(only(way, node).id).toBe('n7');
   });
 
+  it('is one pin under its OSM id when a newer export has moved it far', () => {
+    const exports = [0, 300].map((x) => ({ ...osm('Lepelaar', x, 0), id: 'node/7' }));
+    expect(only(...exports).id).toBe('n7');
+  });
+
   it.each(['3h', '3hs', '3 H'])('knows the house number %j for the register’s 3-H', (number) => {
     const former = permit('Oude Zaak', 0, 0, { adres: 'Proefkade 3-H' });
     expect(only(former, osm('Lepelaar', 12, 0, address(number))).name).toBe('Lepelaar');

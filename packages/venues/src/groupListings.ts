@@ -31,10 +31,13 @@ export function groupListings(listings: readonly Listing[]): Group[] {
 function linksOf(listings: readonly Listing[]): Link[] {
   const index = BoxIndex.ofPlaces(listings);
   const rows = new Map(listings.map((listing, row) => [listing, row]));
+  const byOsmId = groupBy(listings, ({ osmId }) => osmId);
   const links = listings.flatMap((a, row) => {
     const near = index.around(a, MAX_REACH_M).filter((b) => (rows.get(b) ?? 0) > row);
     const nearTerrace = a.seating ? index.around(centreOf(a.seating), MAX_REACH_M) : [];
-    return [...new Set([...near, ...nearTerrace])].flatMap((b) => {
+    // Between two exports a mapper may have moved it any distance.
+    const sameObject = (a.osmId && byOsmId.get(a.osmId)?.slice(0, 1)) || [];
+    return [...new Set([...near, ...nearTerrace, ...sameObject])].flatMap((b) => {
       const evidence = a === b ? undefined : evidenceOf(a, b);
       return evidence ? { a, b, ...evidence } : [];
     });

@@ -102,6 +102,7 @@ it('refuses a missing folder, a file past the limit and a wrong output before re
   );
   expect(await errorOf(sources, sources)).toMatch(/^error: .*it is a folder/);
   expect(await errorOf(sources, venues)).toMatch(/^error: .*it is one of the sources/);
+  expect(await errorOf(sources, path.join(sources, 'sources.json'))).toMatch(/one of the sources/);
   truncateSync(venues, MAX_FILE_BYTES + 1);
   expect(await errorOf(sources, previousDataset())).toMatch(
     /^error: .*all\.geojsonl is larger than 8 GB/,

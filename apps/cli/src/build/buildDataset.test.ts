@@ -37,6 +37,20 @@ it('casts from a mapped seat, and sees a 100 m tower 400 m west in another file'
   expect(Math.abs(terraces[0].horizon[WEST] - 14)).toBeLessThanOrEqual(1);
 });
 
+it.each(['all.json', 'all.jsonl', 'all.ndjson'])('casts shade from buildings/%s', async (name) => {
+  const [north, south] = STREET['buildings/all.geojsonl'];
+  const files = { ...STREET, 'buildings/all.geojsonl': [north], [`buildings/${name}`]: [south] };
+  expect((await buildFrom(files)).terraces).toEqual((await buildFrom(STREET)).terraces);
+});
+
+it('skips a building with a stray corner, which would lie across the town', async () => {
+  const stray = building(-20, 50, 60, 60);
+  stray.geometry.coordinates[0][1] = [0, 0];
+  const built = await buildFrom({ ...STREET, 'buildings/stray.geojsonl': [stray] });
+  expect(built.terraces).toEqual((await buildFrom(STREET)).terraces);
+  expect(built.text).toContain('stray.geojsonl, line 1: its corners lie kilometres apart');
+});
+
 it('carries a merged venue’s details into the dataset and the report', async () => {
   const { terraces, text } = await buildFrom({
     ...STREET,
@@ -139,7 +153,7 @@ it('skips, counts and names faulty features, and names files that it ignores', a
       osm('y'.repeat(200), 30, 3),
     ),
     'buildings/point.geojsonl': [osm('Punt', 0, 0)],
-    'buildings/more.json': '{}',
+    'buildings/more.shp': '{}',
     'buildings/empty.geojsonl': '',
     'buildings/._all.geojsonl': 'left by macOS',
   });
@@ -148,7 +162,7 @@ it('skips, counts and names faulty features, and names files that it ignores', a
   expect(built.text).toMatch(/more\.geojsonl, line 1 .*: its name is longer than 400 characters/);
   expect(built.text).toContain('line 2 ("Nergens"): it has no geometry');
   expect(built.text).toContain('("Punt"): it is a Point, not an area');
-  expect(built.text).toMatch(/Ignored .*more\.json: not named/);
+  expect(built.text).toMatch(/Ignored .*more\.shp: not named/);
   expect(built.text).toMatch(/Ignored .*empty\.geojsonl: it holds no feature/);
 });
 

@@ -1,14 +1,14 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
+import { checkOutput } from '../checkOutput';
 import { writeDataset } from '../datasetFile';
 import { packContent } from '../packContent';
 import { listSourceFiles } from '../sources/listSourceFiles';
-import { readCredits } from '../sources/readCredits';
+import { creditsFileIn, readCredits } from '../sources/readCredits';
 import { readSources } from '../sources/readSources';
 import { UserError } from '../UserError';
 import type { BuildReport } from './BuildReport';
 import { buildTerraces, type BuildOptions } from './buildTerraces';
-import { checkOutput } from './checkOutput';
 import { coveredBox } from './coveredBox';
 import { formatDropped, formatSkipped } from './formatReport';
 
@@ -21,7 +21,7 @@ interface DatasetOptions extends BuildOptions {
 export async function buildDataset(options: DatasetOptions): Promise<BuildReport> {
   const { sources: folder, out, progress } = options;
   const { files, ignored } = await listSourceFiles(folder);
-  await checkOutput(out, files);
+  await checkOutput(out, [creditsFileIn(folder), ...files.map((file) => file.path)]);
   const credits = await readCredits(folder, files);
   const sources = await readSources(files, progress);
   const { scene, skipped, emptyFiles } = sources;

@@ -85,6 +85,12 @@ describe('pack', () => {
     expect(stderr).toBe(`error: Cannot read ${file}: it is larger than 400 MB.\n`);
   });
 
+  it('does not write over the file that it reads', async () => {
+    const file = writeFixture('plain.json', withTerraces(MINIMAL));
+    expect((await runCommand(['pack', file, '--out', file])).exitCode).toBe(1);
+    expect(readFileSync(file, 'utf8')).toBe(withTerraces(MINIMAL));
+  });
+
   it('names an output that cannot be written', async () => {
     const file = writeFixture('plain.json', withTerraces(MINIMAL));
     const { exitCode, stderr } = await runCommand(['pack', file, '--out', path.dirname(file)]);

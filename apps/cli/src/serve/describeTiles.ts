@@ -1,11 +1,8 @@
+import { latOfY, lonOfX } from '@sunny/terraces';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileError } from '../fileError';
 import { UserError } from '../UserError';
-
-const lonOf = (x: number, zoom: number) => (x / 2 ** zoom) * 360 - 180;
-const latOf = (y: number, zoom: number) =>
-  (Math.atan(Math.sinh(Math.PI * (1 - (2 * y) / 2 ** zoom))) * 180) / Math.PI;
 
 /** The numbers that name a folder's entries, in rising order. */
 async function numbersIn(...parts: (string | number)[]): Promise<number[]> {
@@ -28,11 +25,12 @@ export async function describeTiles(folder: string) {
   }
   const xs = await numbersIn(folder, minzoom);
   const ys = (await Promise.all(xs.map((x) => numbersIn(folder, minzoom, x)))).flat();
+  const tilesAcross = 2 ** minzoom;
   const bounds = [
-    lonOf(Math.min(...xs), minzoom),
-    latOf(Math.max(...ys) + 1, minzoom),
-    lonOf(Math.max(...xs) + 1, minzoom),
-    latOf(Math.min(...ys), minzoom),
+    lonOfX(Math.min(...xs) / tilesAcross),
+    latOfY((Math.max(...ys) + 1) / tilesAcross),
+    lonOfX((Math.max(...xs) + 1) / tilesAcross),
+    latOfY(Math.min(...ys) / tilesAcross),
   ];
   return { tilejson: '3.0.0', minzoom, maxzoom: Math.max(...zooms), bounds };
 }

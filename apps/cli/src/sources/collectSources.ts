@@ -1,8 +1,9 @@
 import { SceneBuilder, type SceneData } from '@sunny/skyline';
 import { MAX_TEXT_LENGTH } from '@sunny/terraces';
 import { polygonsOf, tagOf, textOf, type Area, type SourceFeature } from '@sunny/venues';
-import type { Geometry, MultiPolygon } from 'geojson';
+import type { Geometry, MultiPolygon, Position } from 'geojson';
 import { FeatureFault } from './faults';
+import { MAX_BUILDING_SPAN_DEG } from './limits';
 import type { Layer } from './listSourceFiles';
 import { readBuildingTags } from './readBuildingTags';
 import { readGeometry } from './readGeometry';
@@ -42,7 +43,7 @@ export function collectSources({ hasCoverage }: { hasCoverage: boolean }): Colle
     coverage: (feature) => coverage?.push({ name: '', geometry: areaOf(feature) }),
     buildings(feature) {
       const tags = readBuildingTags(feature.properties);
-      if (tags) scene.addBuilding(areaOf(feature), tags);
+      if (tags) scene.addBuilding(footprintOf(feature), tags);
     },
     streets(feature) {
       if (!isInTunnel(feature))
@@ -78,4 +79,15 @@ function areaOf(feature: SourceFeature): MultiPolygon {
   const coordinates = polygonsOf(geometry);
   if (!coordinates.length) throw new FeatureFault(`it is a ${geometry.type}, not an area`);
   return { type: 'MultiPolygon', coordinates };
+}
+
+function footprintOf(feature: SourceFeature): MultiPolygon {
+  const area = areaOf(feature);
+  for (const [outline = []] of area.coordinates) {
+    const [firstLon = 0, firstLat = 0] = outline[0] ?? [];
+    const isStray = ([lon = 0, lat = 0]: Position) =>
+      Math.max(Math.abs(lon - firstLon), Math.abs(lat - firstLat)) > MAX_BUILDING_SPAN_DEG;
+    if (outline.some(isStray)) throw new FeatureFault('its corners lie kilometres apart');
+  }
+  return area;
 }

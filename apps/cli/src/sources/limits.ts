@@ -4,6 +4,9 @@ export const MAX_FILE_BYTES = 8e9;
 /** The largest features are lakes and municipalities, at most a megabyte or two in full detail. */
 export const MAX_FEATURE_CHARS = 16e6;
 
+/** About 3 km, twice the largest greenhouse. Beyond it a corner has strayed, often to [0, 0]. */
+export const MAX_BUILDING_SPAN_DEG = 0.05;
+
 /** A MultiPolygon in a FeatureCollection nests 8 deep. */
 export const MAX_NESTING = 64;
 

@@ -3,13 +3,26 @@ import { checkFeatureSize, type Parser } from './Parser';
 
 const RECORD_SEPARATOR = '\x1e';
 
-/** For .geojsonl and .geojsonseq: a feature a line, with or without RFC 8142's separator. */
+/**
+ * For .geojsonl and .geojsonseq: a feature a line, with or without RFC 8142's separator. A feature
+ * may also be indented over several lines, as jq prints it.
+ */
 export function lineParser(onFeature: (value: unknown) => void): Parser {
   let line = '';
+  /** The earlier lines of an indented feature. */
+  let opening = '';
 
   function endLine(): void {
-    const text = (line.startsWith(RECORD_SEPARATOR) ? line.slice(1) : line).trim();
+    const text = line.startsWith(RECORD_SEPARATOR) ? line.slice(1) : line;
     line = '';
+    const continues = opening ? !text.startsWith('}') : text.trim() === '{';
+    if (continues) opening += `${text}\n`;
+    else parse(text);
+  }
+
+  function parse(lastLine: string): void {
+    const text = (opening + lastLine).trim();
+    opening = '';
     if (!text) return;
     let value: { features?: unknown } | null;
     try {
@@ -24,9 +37,12 @@ export function lineParser(onFeature: (value: unknown) => void): Parser {
   return {
     write(text) {
       line += text;
-      checkFeatureSize(line.length);
+      checkFeatureSize(opening.length + line.length);
     },
     endLine,
-    end: endLine,
+    end() {
+      endLine();
+      parse('');
+    },
   };
 }

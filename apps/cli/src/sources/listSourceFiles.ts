@@ -30,7 +30,8 @@ export interface SourceListing {
   readonly ignored: readonly string[];
 }
 
-const GEOJSON_NAME = /\.geojson(l|seq)?(\.gz)?$/i;
+/** Many tools save GeoJSON as .json. Passing over such a file of buildings would give false sun. */
+const GEOJSON_NAME = /\.(geo|nd)?json(l|seq)?(\.gz)?$/i;
 const HIDDEN = /(^|[\\/])\./;
 
 export async function listSourceFiles(folder: string): Promise<SourceListing> {

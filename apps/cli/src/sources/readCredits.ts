@@ -20,12 +20,14 @@ const creditsSchema = z.array(
   }),
 );
 
+export const creditsFileIn = (folder: string): string => path.join(folder, 'sources.json');
+
 /** The list in the folder's sources.json, which `download` writes, else what the file names tell. */
 export async function readCredits(
   folder: string,
   files: readonly SourceFile[],
 ): Promise<DataSource[]> {
-  const file = path.join(folder, 'sources.json');
+  const file = creditsFileIn(folder);
   if (!existsSync(file)) return inferCredits(files);
   const { data, error } = creditsSchema.safeParse(await readJsonFile(file));
   if (error) throw new UserError(`${file} is not a list of sources:\n${z.prettifyError(error)}`);

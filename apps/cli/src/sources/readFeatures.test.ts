@@ -38,6 +38,12 @@ describe('gives the same features for', () => {
       'a.GeoJSONL.GZ',
       Buffer.concat(CLEAN.map((it) => gzipSync(toLines([it])))),
     ],
+    [
+      'indented records, as jq --seq prints them',
+      'a.geojsonseq',
+      CLEAN.map((it) => `\x1e${JSON.stringify(it, null, 2)}\n`).join(''),
+    ],
+    ['an indented collection named .geojsonl', 'a.geojsonl', collection(CLEAN, 2)],
     ['a collection', 'a.geojson', collection(CLEAN)],
     [
       'an indented collection with a BOM',
@@ -51,6 +57,12 @@ describe('gives the same features for', () => {
     ['3D coordinates', 'a.geojsonl', lines.replace(/(\d,52\.\d+)\]/g, '$1,-1.5]')],
   ])('%s', async (_, name, content) => {
     expect(await read(name, content)).toEqual({ features: CLEAN, skipped: [] });
+  });
+
+  it('but not for an indented feature that is cut off', async () => {
+    await expect(read('a.geojsonl', `${lines}{\n  "type": "Feature",\n`)).rejects.toThrow(
+      'not valid JSON',
+    );
   });
 
   it('a ring that is not closed', async () => {

@@ -20,7 +20,7 @@ const FAULTS_BETWEEN_CHECKS = 1000;
 
 /** Streams the features of one GeoJSON file of any supported form, and returns their number. */
 export async function readFeatures(file: string, listener: FeatureListener): Promise<number> {
-  const isDocument = /\.geojson(\.gz)?$/i.test(file);
+  const isDocument = /\.(geo)?json(\.gz)?$/i.test(file);
   let line = 1;
   let count = 0;
   let faultCount = 0;

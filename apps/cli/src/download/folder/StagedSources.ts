@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs';
 import { appendFile, mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { creditsFileIn } from '../../sources/readCredits';
 import { writeWhole } from '../../writeWhole';
 
 /** The one file that a download owns in each layer's folder. It leaves all others alone. */
@@ -54,7 +55,7 @@ export class StagedSources {
         await rm(file, { force: true });
       }
     }
-    await writeWhole(path.join(this.out, 'sources.json'), `${JSON.stringify(credits, null, 2)}\n`);
+    await writeWhole(creditsFileIn(this.out), `${JSON.stringify(credits, null, 2)}\n`);
     await rename(hidden, buildings);
   }
 }

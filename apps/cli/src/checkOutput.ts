@@ -1,12 +1,11 @@
 import { access, constants, mkdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { fileError } from '../fileError';
-import type { SourceFile } from '../sources/listSourceFiles';
+import { fileError } from './fileError';
 
-/** Refuses an output that cannot be written, or must not be, before minutes go into the build. */
-export async function checkOutput(out: string, files: readonly SourceFile[]): Promise<void> {
+/** Refuses an output that cannot be written, or must not be, before any work goes into it. */
+export async function checkOutput(out: string, inputs: readonly string[]): Promise<void> {
   try {
-    if (files.some((file) => path.resolve(file.path) === path.resolve(out))) {
+    if (inputs.some((input) => path.resolve(input) === path.resolve(out))) {
       throw new Error('it is one of the sources');
     }
     await mkdir(path.dirname(out), { recursive: true });
