@@ -4,7 +4,7 @@ import { fakeNetwork } from './fakes/fakeNetwork';
 import { chosenTime } from './onScreen';
 import { renderApp } from './renderApp';
 import { settle } from './time';
-import { search, tap } from './user';
+import { dragSliderTo, search, tap } from './user';
 
 const slider = () => screen.getByRole('adjustable', { name: 'Time of day' });
 
@@ -40,6 +40,14 @@ test('an empty list and a search without results are announced', async () => {
   await tap('Clear search');
   await tap('Sunny near me');
   expect(announcements().slice(-2)).toEqual(['No place found', 'The sun is down']);
+});
+
+test('a list under the open page stays silent', async () => {
+  await renderApp();
+  await tap('Sunny near me');
+  await tap('Square');
+  await dragSliderTo('23:00');
+  expect(announcements()).not.toContain('The sun is down');
 });
 
 test('only a swipe from the edge goes back, so that a drag of the slider does not', async () => {
