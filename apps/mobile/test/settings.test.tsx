@@ -22,6 +22,8 @@ test("names the dataset's version, date, true coverage and credits", async () =>
     expect(screen.getByText(text)).toBeVisible();
   }
   expect(screen.getAllByText(/© OpenStreetMap contributors/)).not.toEqual([]);
+  await tap('Open-Meteo');
+  expect(fakeDevice.openedLinks).toEqual(['https://open-meteo.com/']);
 });
 
 test('a Dutch phone gets the main flow and the widget in Dutch', async () => {

@@ -1,4 +1,3 @@
-import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import { useOpenWebsite } from '../hooks/useOpenWebsite';
 import { Text } from './Text';
@@ -7,15 +6,14 @@ import { Touchable } from './Touchable';
 interface Props {
   url: string;
   children: string;
-  variant?: ComponentProps<typeof Text>['variant'];
 }
 
 /** An underlined credit that opens its website. */
-export function ExternalLink({ url, children, variant = 'caption' }: Props) {
+export function ExternalLink({ url, children }: Props) {
   const open = useOpenWebsite();
   return (
     <Touchable role="link" onPress={() => open(url)} style={styles.target}>
-      <Text variant={variant} tone="quietText" style={styles.text}>
+      <Text variant="caption" tone="quietText" style={styles.text}>
         {children}
       </Text>
     </Touchable>
