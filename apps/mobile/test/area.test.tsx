@@ -3,7 +3,7 @@ import { fakeDevice } from './fakes/fakeDevice';
 import { fakeLocation } from './fakes/fakeLocation';
 import { mapCentre, rowNames, rows } from './onScreen';
 import { renderApp } from './renderApp';
-import { COURTYARD, DOMPLEIN, SQUARE, terrace } from './town';
+import { COURTYARD, DOMPLEIN, EVENING, SQUARE, terrace } from './town';
 import { search, tap } from './user';
 
 const FURTHER = terrace('Further', 1200);
@@ -26,6 +26,12 @@ test.each([
 test('a view with no terrace within 3 km has no data', async () => {
   await openList({ terraces: [DOMPLEIN] });
   expect(screen.getByText('No terrace data here yet')).toBeVisible();
+});
+
+test('the first sun is that of the view, not of a terrace beyond it', async () => {
+  await openList({ at: '2027-06-21 23:30', terraces: [EVENING, FURTHER] });
+  await tap('First sun tomorrow at 13:45');
+  expect(rowNames()).toEqual(['Evening']);
 });
 
 test('rows name their town unless the user is in it', async () => {

@@ -22,7 +22,7 @@ interface Props extends Pick<Moment, 'atMs' | 'day'> {
 export const AreaList = memo(function AreaList({ atMs, day, isTab, onSearching }: Props) {
   const { lists, time } = useStrings();
   const [sort, setSort] = useState<Sort>('distance');
-  const { result, from, isFromUser, mode, spansTowns } = useTerracesInView(atMs, sort);
+  const { result, isFromUser, mode, spansTowns } = useTerracesInView(atMs, sort);
 
   const subtitle = joinFacts(
     time.moment(day, formatTime(atMs)),
@@ -52,7 +52,7 @@ export const AreaList = memo(function AreaList({ atMs, day, isTab, onSearching }
       mode={mode}
       namesTown={!isFromUser || spansTowns}
       header={header}
-      empty={<NothingInView result={result} from={from} mode={mode} />}
+      empty={<NothingInView result={result} mode={mode} />}
     />
   );
 });

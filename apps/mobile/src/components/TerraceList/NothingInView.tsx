@@ -1,4 +1,3 @@
-import type { LatLon } from '@sunny/sun';
 import { boxAround, NEARBY_RADIUS_M, type Filters, type ListResult } from '@sunny/terraces';
 import { useDataset } from '../../contexts/DatasetContext';
 import { useStrings } from '../../contexts/LanguageContext';
@@ -9,24 +8,25 @@ import type { Action } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { NoMatches } from './NoMatches';
 import { SunDown } from './SunDown';
+import { useFirstSunInView } from './useFirstSunInView';
 
 /** About three times as wide. */
 const WIDER_BY_ZOOM = 1.5;
 
 interface Props {
   result: ListResult;
-  from: LatLon;
   mode: Filters['mode'];
 }
 
 /** Why the list of the map's view is empty. It offers to zoom out, which the list cannot do otherwise. */
-export function NothingInView({ result, from, mode }: Props) {
+export function NothingInView({ result, mode }: Props) {
   const { lists } = useStrings();
   const dataset = useDataset();
   const dispatch = useAppDispatch();
   const center = useAppSelector((state) => state.view.mapCenter);
   const zoom = useAppSelector((state) => state.view.zoom);
-  if (result.state === 'sunDown') return <SunDown place={from} />;
+  const firstSunOn = useFirstSunInView();
+  if (result.state === 'sunDown') return <SunDown firstSunOn={firstSunOn} />;
 
   const widen: Action = {
     icon: 'map',

@@ -1,8 +1,7 @@
-import { addDays, formatTime, wallClock, type LatLon } from '@sunny/sun';
-import { firstSunNear } from '@sunny/terraces';
+import { addDays, formatTime, wallClock, type DateKey } from '@sunny/sun';
+import type { Filters } from '@sunny/terraces';
 import { useMemo } from 'react';
 import { useNow } from '../../contexts/ClockContext';
-import { useDataset } from '../../contexts/DatasetContext';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useMoment } from '../../hooks/useMoment';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -11,14 +10,14 @@ import type { Action } from '../Button';
 import { EmptyState } from '../EmptyState';
 
 interface Props {
-  place: LatLon;
+  /** The first moment of a date at which the list that shows this has a row. Keep it stable. */
+  firstSunOn: (date: DateKey, filters: Filters) => number | null;
   remedy?: { hint: string; action: Action };
 }
 
 /** Says that the sun is down, and offers the first sun of the coming morning. */
-export function SunDown({ place, remedy }: Props) {
+export function SunDown({ firstSunOn, remedy }: Props) {
   const strings = useStrings();
-  const dataset = useDataset();
   const dispatch = useAppDispatch();
   const filters = useAppSelector((state) => state.filters);
   const today = wallClock(useNow()).date;
@@ -26,8 +25,8 @@ export function SunDown({ place, remedy }: Props) {
   const day = moment.day === 'today' && moment.minuteOfDay < 12 * 60 ? 'today' : 'tomorrow';
   const firstSunMs = useMemo(() => {
     const date = day === 'today' ? today : addDays(today, 1);
-    return firstSunNear(dataset, place, date, { ...filters, mode: 'sun' });
-  }, [dataset, place, day, today, filters]);
+    return firstSunOn(date, { ...filters, mode: 'sun' });
+  }, [firstSunOn, day, today, filters]);
 
   const actions = remedy ? [remedy.action] : [];
   if (firstSunMs !== null) {

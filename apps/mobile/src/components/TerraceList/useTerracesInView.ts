@@ -23,5 +23,5 @@ export function useTerracesInView(atMs: number, sort: Sort) {
   );
   const towns = result.state === 'ok' ? result.matches.map((m) => m.terrace.municipality) : [];
   const spansTowns = new Set(towns).size > 1;
-  return { result, from, isFromUser: from === position, mode: filters.mode, spansTowns };
+  return { result, isFromUser: from === position, mode: filters.mode, spansTowns };
 }

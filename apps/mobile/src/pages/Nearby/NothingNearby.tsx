@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { AMSTERDAM, type Filters, type ListResult } from '@sunny/terraces';
+import type { DateKey } from '@sunny/sun';
+import { AMSTERDAM, firstSunNear, type Filters, type ListResult } from '@sunny/terraces';
+import { useCallback } from 'react';
 import type { Action } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { NoMatches } from '../../components/TerraceList/NoMatches';
 import { SunDown } from '../../components/TerraceList/SunDown';
+import { useDataset } from '../../contexts/DatasetContext';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useLocation } from '../../contexts/LocationContext';
 import { useLocationRemedy } from '../../hooks/useLocationRemedy';
@@ -13,6 +16,12 @@ export function NothingNearby({ result, mode }: { result: ListResult; mode: Filt
   const { lists, location, actions } = useStrings();
   const navigation = useNavigation();
   const { status, position, locate } = useLocation();
+  const dataset = useDataset();
+  const firstSunOn = useCallback(
+    (date: DateKey, filters: Filters) =>
+      firstSunNear(dataset, position ?? AMSTERDAM, date, filters),
+    [dataset, position],
+  );
   const remedy = useLocationRemedy();
   const browse: Action = {
     icon: 'list',
@@ -22,9 +31,7 @@ export function NothingNearby({ result, mode }: { result: ListResult; mode: Filt
 
   if (result.state === 'sunDown') {
     const denied = { ...remedy, hint: `${location.denied}. ${remedy.hint}` };
-    return (
-      <SunDown place={position ?? AMSTERDAM} remedy={status === 'denied' ? denied : undefined} />
-    );
+    return <SunDown firstSunOn={firstSunOn} remedy={status === 'denied' ? denied : undefined} />;
   }
   if (result.state === 'none')
     return <NoMatches title={lists.noneNearby[mode]} emptiedBy={result.emptiedBy} />;
