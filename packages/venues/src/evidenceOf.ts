@@ -55,10 +55,11 @@ function isRepeatedInOsm(a: Listing, b: Listing, { likeness, distanceM }: Eviden
   if (differInAddress(a, b)) return false;
   const isNear = distanceM <= REPEAT_REACH_M || shareAddress(a, b);
   const isNamesake = likeness === Likeness.same && !differInKind(a, b);
-  const areTwoPoints = [a, b].every(({ osmId }) => osmId?.startsWith('n'));
-  if (!isNear) return isNamesake && !areTwoPoints && distanceM <= OUTLINE_REACH_M;
-  // One export's "Café Zon" and "Restaurant Zon" are two venues. Two exports may just disagree.
-  if (a.osmId && b.osmId) return isNamesake;
+  // Two points named "Café Zon" and "Restaurant Zon" are two venues. A point and an outline, or two
+  // exports without ids, may just disagree.
+  const areOfOneType = a.osmId !== undefined && a.osmId[0] === b.osmId?.[0];
+  if (areOfOneType) return isNamesake && isNear;
+  if (!isNear) return isNamesake && distanceM <= OUTLINE_REACH_M;
   return likeness === Likeness.same || (likeness <= Likeness.extended && distanceM < SAME_DOOR_M);
 }
 

@@ -62,6 +62,8 @@ describe('one venue', () => {
     ['De Lepelaar', 'Café Lepelaar', 10],
     ['Eetbar Lepelaar', 'Terras Lepelaar', 10],
     ['Zon & Maan', 'Zon en Maan', 35],
+    ['Restaurant Lepelaar', 'Hotel Lepelaar', 10],
+    ['Lepelaar', 'Leepelaar Oost', 2],
   ])('joins the point %j to the outline %j, %d m off, under the point’s id', (a, b, metres) => {
     const node = { ...osm(a, 0, 0), id: 'node/7' };
     const way = { ...osm(b, metres, 0, address('3')), id: 'way/2' };
