@@ -110,7 +110,11 @@ describe('an area', () => {
     ['empty', { type: 'MultiPolygon', coordinates: [] }],
     ['without extent', area([1, 1, 1, 1])],
   ])('gives way to an estimate when it is %s', (_, geometry) => {
-    expect(survey(scene, geometry, 'permit').position).toBe('estimated');
+    expect(survey(scene, geometry).position).toBe('estimated');
+  });
+
+  it('keeps a permit that lies almost wholly under a roof', () => {
+    expect(survey(scene, area([-10, -30, 10, -19.7]), 'permit').position).toBe('permit');
   });
 });
 

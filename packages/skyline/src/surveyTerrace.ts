@@ -1,5 +1,4 @@
 import type { LatLon } from '@sunny/sun';
-import type { Geometry } from 'geojson';
 import { medianSkyline } from './casting/medianSkyline';
 import { RayFan } from './casting/RayFan';
 import { fitHorizon } from './fitting/fitHorizon';
@@ -8,11 +7,11 @@ import { restsOnEstimates } from './heights/restsOnEstimates';
 import type { Scene } from './Scene';
 import { centralSeat } from './seating/centralSeat';
 import { estimatedSeats } from './seating/estimatedSeats';
-import { mappedSeats } from './seating/mappedSeats';
+import { mappedSeats, type Seating } from './seating/mappedSeats';
 
 export interface SurveyRequest extends LatLon {
   /** Where a source says that the seats are. Seating that is indoors is set aside. */
-  seating?: { kind: 'permit' | 'mapped'; geometry: Geometry } | undefined;
+  seating?: Seating | undefined;
 }
 
 export type Survey =
@@ -29,7 +28,7 @@ const COARSE_FAN = new RayFan(360);
 
 /** Where a venue's guests sit, and the horizon above which at least half of them have sun. */
 export function surveyTerrace(scene: Scene, venue: SurveyRequest): Survey {
-  const known = venue.seating ? mappedSeats(scene, venue.seating.geometry) : [];
+  const known = venue.seating ? mappedSeats(scene, venue.seating) : [];
   const position = venue.seating && known.length > 0 ? venue.seating.kind : 'estimated';
   const seats = position === 'estimated' ? estimatedSeats(scene, venue) : known;
   if (seats.length === 0) return { dropped: 'noOutdoorSpace' };

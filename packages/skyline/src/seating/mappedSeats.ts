@@ -8,17 +8,25 @@ import type { Seat } from './seat';
 
 /** More seats than this gain under a tenth of a minute a day. */
 const SEAT_COUNT = 127;
-/** Less than this outdoors is a building's own outline, drawn a little differently. */
-const SMALLEST_OUTDOOR_SHARE = 0.05;
+/**
+ * A mapped area with less than this outdoors is the venue's own outline, drawn a little
+ * differently. A permit always shows a terrace, also where nearly all of it lies under a roof.
+ */
+const SMALLEST_OUTDOOR_SHARE = { mapped: 0.05, permit: 0 };
 /** Bounds the work on an area that fills almost none of its box. */
 const MOST_TRIES = 40_000;
 /** The plastic number's steps spread any run of points evenly over a square. */
 const [STEP_X, STEP_Y] = [0.7548776662466927, 0.5698402909980532];
 
+export interface Seating {
+  kind: 'permit' | 'mapped';
+  geometry: Geometry;
+}
+
 /** Seats spread evenly over the outdoor part of mapped seating; none if it is indoors. */
-export function mappedSeats(scene: Scene, geometry: Geometry): Seat[] {
+export function mappedSeats(scene: Scene, { kind, geometry }: Seating): Seat[] {
   const { points, lines, polygons } = partsOf(geometry);
-  const places = placesInAreas(scene, polygons);
+  const places = placesInAreas(scene, polygons, SMALLEST_OUTDOOR_SHARE[kind]);
   if (places.length === 0) {
     const given = [...points.map(placeOf), ...placesAlong(lines)];
     places.push(...given.filter((place) => !scene.isIndoors(place)).slice(0, SEAT_COUNT));
@@ -28,7 +36,7 @@ export function mappedSeats(scene: Scene, geometry: Geometry): Seat[] {
 
 const placeOf = (position: Position): LatLon => ({ lon: position[0]!, lat: position[1]! });
 
-function placesInAreas(scene: Scene, polygons: Position[][][]): LatLon[] {
+function placesInAreas(scene: Scene, polygons: Position[][][], outdoorShare: number): LatLon[] {
   const [corner] = polygons.flat(2);
   if (!corner) return [];
   const frame = new LocalFrame(placeOf(corner));
@@ -39,7 +47,7 @@ function placesInAreas(scene: Scene, polygons: Position[][][]): LatLon[] {
   const places: LatLon[] = [];
   let indoorCount = 0;
   for (let round = 1; round <= MOST_TRIES && places.length < SEAT_COUNT; round++) {
-    if (indoorCount * SMALLEST_OUTDOOR_SHARE > SEAT_COUNT) return [];
+    if (indoorCount * outdoorShare > SEAT_COUNT) return [];
     areas.forEach((area, index) => {
       if (area.tries + 0.5 > (round * area.boxM2) / totalBoxM2) return;
       area.tries++;
