@@ -33,6 +33,9 @@ export function WeatherLine({ weather }: { weather: ReturnType<typeof useForecas
   return <Lines sky={sky} details={details} />;
 }
 
+/** One element for good, so that a new hour does not redraw it. */
+const CREDIT = <ExternalLink url={OPEN_METEO_URL}>Open-Meteo</ExternalLink>;
+
 const Lines = memo(function Lines({ sky, details }: { sky: string; details?: string }) {
   return (
     <Spread style={styles.row}>
@@ -46,7 +49,7 @@ const Lines = memo(function Lines({ sky, details }: { sky: string; details?: str
           </Text>
         )}
       </View>
-      {details && <ExternalLink url={OPEN_METEO_URL}>Open-Meteo</ExternalLink>}
+      {details && CREDIT}
     </Spread>
   );
 });

@@ -5,7 +5,7 @@ import { useAppSelector } from '../store/hooks';
 import { dateOf, instantOfChoice, snapToSlider } from '../store/timeChoice';
 import type { Moment } from '../types/view';
 
-const selectMoment = createSelector(
+export const selectMoment = createSelector(
   (state: RootState) => state.view,
   (view): Moment => ({
     atMs: instantOfChoice(view),

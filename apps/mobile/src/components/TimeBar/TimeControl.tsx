@@ -3,9 +3,9 @@ import type { Forecast } from '@sunny/weather';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useLayout } from '../../contexts/LayoutContext';
-import { useMoment } from '../../hooks/useMoment';
-import { isDeviceInAmsterdamTime } from '../../services/clock';
-import { useAppDispatch } from '../../store/hooks';
+import { selectMoment, useMoment } from '../../hooks/useMoment';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+
 import { minuteChosen } from '../../store/viewSlice';
 import { Spread } from '../Spread';
 import { Text } from '../Text';
@@ -15,32 +15,44 @@ import { SliderScale } from './SliderScale';
 import { SliderTrack } from './SliderTrack';
 import { THUMB_SIZE } from './types';
 
-/** Chooses the day and the time for the whole app. */
+/** Chooses the day and the time for the whole app. A step redraws only its clock and its thumb. */
 export function TimeControl({ place, forecast }: { place: LatLon; forecast: Forecast | null }) {
-  const { time } = useStrings();
-  const dispatch = useAppDispatch();
-  const { atMs, date, day, minuteOfDay, sliderMinute } = useMoment();
-  const { isNarrow } = useLayout();
-  const clock = formatClock(minuteOfDay);
+  const date = useAppSelector((state) => selectMoment(state).date);
   return (
     <View>
       <Spread style={styles.head}>
-        <Text variant={isNarrow ? 'smallClock' : 'clock'} testID="chosen-time">
-          {clock}
-        </Text>
+        <Clock />
         <DayButtons />
       </Spread>
       <View style={styles.slider}>
         <SliderTrack date={date} place={place} forecast={forecast} />
-        <SliderInput
-          minute={sliderMinute}
-          label={time.slider}
-          spokenValue={time.moment(day, clock)}
-          onChange={(minute) => dispatch(minuteChosen(minute))}
-        />
+        <Thumb />
       </View>
-      <SliderScale namesZone={!isDeviceInAmsterdamTime(atMs)} />
+      <SliderScale />
     </View>
+  );
+}
+
+function Clock() {
+  const { isNarrow } = useLayout();
+  return (
+    <Text variant={isNarrow ? 'smallClock' : 'clock'} testID="chosen-time">
+      {formatClock(useMoment().minuteOfDay)}
+    </Text>
+  );
+}
+
+function Thumb() {
+  const { time } = useStrings();
+  const dispatch = useAppDispatch();
+  const { day, minuteOfDay, sliderMinute } = useMoment();
+  return (
+    <SliderInput
+      minute={sliderMinute}
+      label={time.slider}
+      spokenValue={time.moment(day, formatClock(minuteOfDay))}
+      onChange={(minute) => dispatch(minuteChosen(minute))}
+    />
   );
 }
 
