@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
+import { Cell } from './Cell';
 import { useRowsInOrder } from './useRowsInOrder';
 
 const Gap = () => <View style={styles.gap} />;
@@ -20,6 +21,7 @@ export function CardList<Item>(props: Omit<FlashListProps<Item>, 'keyExtractor'>
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       maintainVisibleContentPosition={UNANCHORED}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponentStyle={styles.header}
       contentContainerStyle={styles.content}
