@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '../contexts/ClockContext';
 import { useStrings } from '../contexts/LanguageContext';
 import type { useForecast } from '../hooks/useForecast';
-import { useMoment } from '../hooks/useMoment';
+import { useChosenHour } from '../hooks/useChosenHour';
 import { describeAge, describeSky, describeWindAndRain } from '../i18n/describeWeather';
 import { joinFacts } from '../i18n/joinFacts';
 import { space, TOUCH_SIZE } from '../theme/tokens';
@@ -17,7 +17,7 @@ export const OPEN_METEO_URL = 'https://open-meteo.com/';
 export function WeatherLine({ weather }: { weather: ReturnType<typeof useForecast> }) {
   const strings = useStrings();
   const nowMs = useNow();
-  const { atMs } = useMoment();
+  const atMs = useChosenHour();
   const { status, forecast, isStale } = weather;
   if (!forecast) {
     return <Lines sky={strings.weather[status === 'loading' ? 'loading' : 'unavailable']} />;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../../contexts/ClockContext';
 import { useStrings } from '../../contexts/LanguageContext';
 import { useAreaForecast } from '../../hooks/useAreaForecast';
-import { useMoment } from '../../hooks/useMoment';
+import { useChosenHour } from '../../hooks/useChosenHour';
 import { describeAge } from '../../i18n/describeWeather';
 import { joinFacts } from '../../i18n/joinFacts';
 import { space } from '../../theme/tokens';
@@ -14,7 +14,7 @@ import { IconLine } from '../IconLine';
 export function CloudBadge() {
   const strings = useStrings();
   const nowMs = useNow();
-  const { atMs } = useMoment();
+  const atMs = useChosenHour();
   const { forecast } = useAreaForecast();
   if (!forecast || skyOf(hourAt(forecast, atMs)?.cloudCoverPct ?? null) !== 'cloudy') return null;
   return (

@@ -25,15 +25,14 @@ export function SunDial() {
       role="img"
       testID="sun-dial"
       aria-label={describeSunPosition(sun, strings)}
-      style={[styles.dial, { backgroundColor: isUp ? colors.card : colors.night }]}
+      style={[
+        styles.dial,
+        isUp
+          ? { backgroundColor: colors.card, transform: [{ rotate: `${sun.azimuthDeg}deg` }] }
+          : { backgroundColor: colors.night },
+      ]}
     >
-      {isUp ? (
-        <View style={[styles.hand, { transform: [{ rotate: `${sun.azimuthDeg}deg` }] }]}>
-          <DialFace />
-        </View>
-      ) : (
-        <Icon name="moon" size={20} tone="onNight" />
-      )}
+      {isUp ? <DialFace /> : <Icon name="moon" size={20} tone="onNight" />}
     </View>
   );
 }
@@ -54,16 +53,18 @@ const DialFace = memo(function DialFace() {
 });
 
 const round = { position: 'absolute', borderRadius: radius.pill } as const;
-const centred = {
-  width: SIZE,
-  height: SIZE,
-  alignItems: 'center',
-  justifyContent: 'center',
-} as const;
 
 const styles = StyleSheet.create({
-  dial: { ...centred, marginLeft: 'auto', borderRadius: radius.pill, boxShadow: shadow.floating },
-  hand: centred,
+  dial: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: 'auto',
+    borderRadius: radius.pill,
+    boxShadow: shadow.floating,
+  },
+
   ring: { ...round, width: 30, height: 30, borderWidth: 1.5 },
   shadow: { ...round, top: SIZE / 2 - 2, width: 5, height: 15 },
   post: { ...round, width: 7, height: 7 },

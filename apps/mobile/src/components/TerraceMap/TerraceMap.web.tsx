@@ -1,7 +1,7 @@
 import { markerAt } from '@sunny/terraces';
 import type { GeoJSONSource } from 'maplibre-gl';
 import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+
 import { useStrings } from '../../contexts/LanguageContext';
 import { GLIDE_MS } from './cameraLimits';
 import { MapCredits } from './MapCredits';
@@ -49,7 +49,15 @@ export function TerraceMap(props: TerraceMapProps) {
   });
 
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: style.groundColor }]}>
+    <div
+      style={{
+        position: 'absolute',
+        inset: 0,
+        zIndex: 0,
+        display: 'flex',
+        backgroundColor: style.groundColor,
+      }}
+    >
       <div ref={container} data-testid="terrace-map" style={{ flex: 1 }} />
       {loaded &&
         layout.clusters.map(({ key, lat, lon }, index) => {
@@ -59,6 +67,6 @@ export function TerraceMap(props: TerraceMapProps) {
           ) : null;
         })}
       {loaded && style.hasTiles && <MapCredits bottom={props.insets.bottom} />}
-    </View>
+    </div>
   );
 }

@@ -18,13 +18,17 @@ const CSS = `
 .time-slider:focus-visible::-webkit-slider-thumb { ${FOCUS_RING} }
 .time-slider:focus-visible::-moz-range-thumb { ${FOCUS_RING} }`;
 
+const STYLE = (
+  <style href="time-slider" precedence="default">
+    {CSS}
+  </style>
+);
+
 /** The browser's own range input, since the community slider ignores the keyboard on the web. */
 export function SliderInput({ minute, label, spokenValue, onChange }: SliderInputProps) {
   return (
     <>
-      <style href="time-slider" precedence="default">
-        {CSS}
-      </style>
+      {STYLE}
       <input
         className="time-slider"
         type="range"
