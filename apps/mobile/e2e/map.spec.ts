@@ -161,7 +161,7 @@ test('zoomed out, clusters count sun or shade, pass axe, and zoom in on a click'
 test('a new theme recolours the same map, with its pins', async ({ page, open }) => {
   await open(NOON);
   const pin = await pinOf(page, 'zonzijde');
-  const canvas = await page.locator('canvas').elementHandle();
+  const canvas = await page.locator('canvas').first().elementHandle();
   await page.emulateMedia({ colorScheme: 'dark' });
   await expectColour(page, EMPTY_SPOT, GROUND.dark);
   await expectColour(page, pin, darkColors.sun);
@@ -213,12 +213,49 @@ test('the keyboard pans and zooms, and north stays up', async ({ page, open }) =
   expect((await mapCamera(page)).bearing).toBe(0);
 });
 
+test('the ground is where the pins are in every frame of a drag, and a time step leaves it alone', async ({
+  page,
+  open,
+}) => {
+  await open(NOON);
+  await expectColour(page, await pinOf(page, 'zonzijde'), lightColors.sun);
+  await page.waitForFunction(() =>
+    document.querySelector('[data-testid=map-ground]')?.maplibre?.loaded(),
+  );
+  await readMap(page, (map) => {
+    const ground = document.querySelector('[data-testid=map-ground]').maplibre;
+    let drawnLon = ground.getCenter().lng;
+    Object.assign(window, { gaps: [], groundFrames: 0 });
+    ground.on('render', () => ((drawnLon = ground.getCenter().lng), window.groundFrames++));
+    map.on('render', () => window.gaps.push(Math.abs(map.getCenter().lng - drawnLon)));
+  });
+  await slideTo(page, '19:00');
+  await expect.poll(() => pinStates(page)).toMatchObject({ 'korte-pret': 'shade' });
+  // Names fade in for a moment after the map has moved.
+  await page.waitForTimeout(1000);
+  await page.evaluate('groundFrames = 0');
+  await slideTo(page, '13:00');
+  await expect.poll(() => pinStates(page)).toMatchObject({ 'korte-pret': 'sunny' });
+  expect(await page.evaluate('groundFrames')).toBe(0);
+
+  await page.mouse.move(EMPTY_SPOT.x, EMPTY_SPOT.y);
+  await page.mouse.down();
+  await page.mouse.move(100, 400, { steps: 8 });
+  await page.mouse.up();
+  expect((await mapCamera(page)).lon).toBeGreaterThan(DEVICE.longitude + 0.002);
+  expect(await page.evaluate('Math.max(...gaps)')).toBeLessThan(1e-9);
+});
+
 test('the demo town has blocks and canals, and no tile credits', async ({ page, sharedServer }) => {
   await page.goto(sharedServer.url);
   const kinds = () =>
-    readMap(page, (map) =>
-      map.queryRenderedFeatures({ layers: ['demo-town'] }).map((area) => area.properties.kind),
-    );
+    page
+      .getByTestId('map-ground')
+      .evaluate(
+        ({ maplibre }) =>
+          maplibre?.getLayer('demo-town') &&
+          maplibre.queryRenderedFeatures().map((area) => area.properties.kind),
+      );
   await expect.poll(async () => new Set(await kinds())).toEqual(new Set(['block', 'canal']));
   await expect(page.getByRole('link', { name: '© OpenMapTiles' })).toHaveCount(0);
 });

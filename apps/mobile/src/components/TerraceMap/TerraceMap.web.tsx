@@ -14,7 +14,9 @@ import { useHighlights } from './useHighlights';
 import { MAPLIBRE_LIMITS, useMarkers } from './useMarkers';
 import { useTarget } from './useTarget';
 import { ClusterMarker } from './web/ClusterMarker';
+import { Ground } from './web/Ground';
 import { PinPainter } from './web/PinPainter';
+import { pinStyle } from './web/pinStyle';
 import { useMap } from './web/useMap';
 import { useMapEvents } from './web/useMapEvents';
 
@@ -23,7 +25,11 @@ export function TerraceMap(props: TerraceMapProps) {
   const { label } = useStrings().map;
   const style = useMapStyle();
   const container = useRef<HTMLDivElement>(null);
-  const loaded = useMap(container, style, props);
+  const loaded = useMap(
+    container,
+    useMemo(() => pinStyle(style), [style]),
+    { ...props, isInteractive: true },
+  );
   const map = loaded?.map;
   const { layout, looks, follow } = useMarkers(props, MAPLIBRE_LIMITS);
   const highlights = useHighlights(props);
@@ -59,6 +65,7 @@ export function TerraceMap(props: TerraceMapProps) {
       }}
     >
       <div ref={container} data-testid="terrace-map" style={{ flex: 1 }} />
+      {map && <Ground under={map} style={style.base} />}
       {loaded &&
         layout.clusters.map(({ key, lat, lon }, index) => {
           const look = looks.clusters[index];

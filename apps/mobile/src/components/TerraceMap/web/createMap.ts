@@ -1,4 +1,4 @@
-import type { Map, StyleSpecification, VectorTileSource } from 'maplibre-gl';
+import type { Map, MapOptions, VectorTileSource } from 'maplibre-gl';
 import { ZOOM_RANGE } from '../cameraLimits';
 import { SOURCES } from '../style/sources';
 import type { Camera } from '../../../types/view';
@@ -8,15 +8,10 @@ import type { MapLibre } from './loadMapLibre';
 /** A flat, north-up map. It throws where the browser has no WebGL. */
 export function createMap(
   library: MapLibre,
-  container: HTMLElement,
-  style: StyleSpecification,
-  { center, zoom }: Camera,
+  options: Camera & Pick<MapOptions, 'container' | 'style' | 'interactive'>,
 ): Map {
   const map = new library.Map({
-    container,
-    style,
-    center,
-    zoom,
+    ...options,
     ...ZOOM_RANGE,
     maxPitch: 0,
     dragRotate: false,
@@ -47,6 +42,6 @@ export function createMap(
   map.on('remove', () => window.removeEventListener('online', reloadTiles));
 
   // Browser tests and the benchmark read from here what is drawn.
-  Object.assign(container, { maplibre: map });
+  Object.assign(map.getContainer(), { maplibre: map });
   return map;
 }

@@ -1,7 +1,5 @@
 import type { Map, StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import { collectionOf, DOT_TILING, SOURCES } from '../style/sources';
-import type { MapStyle } from '../style/useMapStyle';
 import type { TerraceMapProps } from '../types';
 import { createMap } from './createMap';
 import { loadMapLibre, type MapLibre } from './loadMapLibre';
@@ -11,27 +9,27 @@ export interface LoadedMap {
   library: MapLibre;
 }
 
-function wholeStyle({ base, pinLayers }: MapStyle): StyleSpecification {
-  const empty = { type: 'geojson', data: collectionOf([]), ...DOT_TILING } as const;
-  return {
-    ...base,
-    sources: { ...base.sources, [SOURCES.pins]: empty, [SOURCES.highlights]: empty },
-    layers: [...base.layers, ...pinLayers],
-  };
+interface Options extends Pick<TerraceMapProps, 'initialCamera' | 'onUnavailable'> {
+  isInteractive: boolean;
 }
 
-/** The map in `container`, from the moment it can take pins, which is before any tile arrives. */
+/** The map in `container`, from the moment it has its style, which is before any tile arrives. */
 export function useMap(
   container: RefObject<HTMLElement | null>,
-  style: MapStyle,
-  { initialCamera, onUnavailable }: TerraceMapProps,
+  style: StyleSpecification,
+  { initialCamera, onUnavailable, isInteractive }: Options,
 ): LoadedMap | null {
   const [loaded, setLoaded] = useState<LoadedMap | null>(null);
   const shownStyle = useRef(style);
 
   const create = useEffectEvent((library: MapLibre, element: HTMLElement) => {
     shownStyle.current = style;
-    return createMap(library, element, wholeStyle(style), initialCamera);
+    return createMap(library, {
+      container: element,
+      style,
+      interactive: isInteractive,
+      ...initialCamera,
+    });
   });
   const giveUp = useEffectEvent(() => onUnavailable?.());
 
@@ -55,7 +53,7 @@ export function useMap(
   useEffect(() => {
     if (!loaded || style === shownStyle.current) return;
     shownStyle.current = style;
-    loaded.map.setStyle(wholeStyle(style), {
+    loaded.map.setStyle(style, {
       validate: false,
       transformStyle: (shown, next) => ({ ...next, sources: (shown ?? next).sources }),
     });
