@@ -10,8 +10,8 @@ export type DateKey = string;
 
 export const MINUTE_MS = 60_000;
 export const MINUTES_PER_DAY = 1440;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 const MAX_KNOWN_OFFSETS = 1000;
 
 /** By UTC hour, as the clocks change on the hour. Intl is slow on phones. */

@@ -1,5 +1,7 @@
 export {
   addDays,
+  DAY_MS,
+  HOUR_MS,
   instantOf,
   isDateKey,
   MINUTE_MS,
@@ -13,6 +15,7 @@ export {
 export { formatClock, formatDuration, formatTime } from './formatTime';
 export { BIN_WIDTH_DEG, HORIZON_BINS, horizonAt } from './horizon';
 export {
+  comingSun,
   daylight,
   intervalsWhere,
   nextSun,

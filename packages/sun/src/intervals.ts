@@ -45,9 +45,13 @@ export function daylight(place: LatLon, date: DateKey): SunInterval {
   return first ?? toInterval(startMs, startMs);
 }
 
+/** The interval that is running at a moment, else the next one that day. */
+export function comingSun(site: Site, epochMs: number): SunInterval | undefined {
+  return sunIntervals(site, wallClock(epochMs).date).find(({ endMs }) => endMs > epochMs);
+}
+
 /** The running interval, else the next one today, else tomorrow's first. */
 export function nextSun(site: Site, epochMs: number): SunInterval | null {
-  const { date } = wallClock(epochMs);
-  const today = sunIntervals(site, date).find(({ endMs }) => endMs > epochMs);
-  return today ?? sunIntervals(site, addDays(date, 1))[0] ?? null;
+  const tomorrow = addDays(wallClock(epochMs).date, 1);
+  return comingSun(site, epochMs) ?? sunIntervals(site, tomorrow)[0] ?? null;
 }

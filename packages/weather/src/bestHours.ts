@@ -1,5 +1,5 @@
-import type { Span } from '@sunny/sun';
-import { HOUR_MS, type Forecast } from './forecast';
+import { HOUR_MS, type Span } from '@sunny/sun';
+import type { Forecast } from './forecast';
 import { skyOf } from './skyOf';
 
 /** The parts of a terrace's sunny intervals that are forecast to be mostly clear. */

@@ -1,7 +1,5 @@
 import * as z from 'zod/mini';
 
-export const HOUR_MS = 3_600_000;
-
 /** Open-Meteo's longest forecast, 16 days. We ask for two. */
 export const MAX_HOURS = 16 * 24;
 

@@ -1,4 +1,5 @@
-import { HOUR_MS, type Forecast, type ForecastHour } from './forecast';
+import { HOUR_MS } from '@sunny/sun';
+import type { Forecast, ForecastHour } from './forecast';
 
 /** The hour that holds this instant, or null where the forecast does not reach. */
 export function hourAt(forecast: Forecast | null, epochMs: number): ForecastHour | null {

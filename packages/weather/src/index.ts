@@ -5,4 +5,3 @@ export { hourAt } from './hourAt';
 export { isFresh } from './isFresh';
 export { readForecastReply } from './readForecastReply';
 export { skyOf } from './skyOf';
-export { HOUR_MS } from './forecast';

@@ -1,5 +1,5 @@
-import { wallClock } from '@sunny/sun';
-import { HOUR_MS, type Forecast } from './forecast';
+import { HOUR_MS, wallClock } from '@sunny/sun';
+import type { Forecast } from './forecast';
 
 /** A forecast lasts 60 minutes, and ends with its day, since it then lacks the new tomorrow. */
 export function isFresh({ fetchedAtMs }: Forecast, nowMs: number): boolean {

@@ -1,6 +1,6 @@
-import { instantOf, isDateKey } from '@sunny/sun';
+import { HOUR_MS, instantOf, isDateKey } from '@sunny/sun';
 import * as z from 'zod/mini';
-import { HOUR_MS, MAX_HOURS, type Forecast, type ForecastHour } from './forecast';
+import { MAX_HOURS, type Forecast, type ForecastHour } from './forecast';
 
 const label = z.string().check(
   z.regex(/^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):00$/),

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@sunny/weather';
+import { HOUR_MS } from '@sunny/sun';
 import { useAppSelector } from '../store/hooks';
 import { selectMoment } from './useMoment';
 

@@ -1,8 +1,7 @@
-import { sunPosition } from '@sunny/sun';
+import { DAY_MS, sunPosition } from '@sunny/sun';
 
 /** Any year would do: the sun's paths repeat to well within a table's step. */
 const YEAR_START_MS = Date.UTC(2027, 0, 1);
-const DAY_MS = 86_400_000;
 const DAY_STEP = 2;
 const MINUTE_STEP = 6;
 /** March to October, as days of the year. The other months count for less. */

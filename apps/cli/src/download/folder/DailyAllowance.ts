@@ -1,4 +1,4 @@
-import { formatDuration } from '@sunny/sun';
+import { DAY_MS, formatDuration } from '@sunny/sun';
 import { z } from 'zod';
 import { currentTime } from '../../clock';
 import { UserError } from '../../UserError';
@@ -8,7 +8,6 @@ import { readNote } from './readNote';
 // Overpass's guide figures are 10,000 requests and 1 GB a day. The margin is for the last reply.
 const MAX_REQUESTS = 9000;
 const MAX_BYTES = 800e6;
-const DAY_MS = 24 * 3_600_000;
 
 const usageSchema = z.object({ sinceMs: z.number(), requests: z.number(), bytes: z.number() });
 type Usage = z.infer<typeof usageSchema>;

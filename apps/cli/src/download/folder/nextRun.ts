@@ -1,6 +1,6 @@
+import { DAY_MS } from '@sunny/sun';
 import { z } from 'zod';
 
-const DAY_MS = 24 * 3_600_000;
 const RESUME_WITHIN_MS = 14 * DAY_MS;
 const REUSE_FINISHED_WITHIN_MS = DAY_MS;
 

@@ -1,7 +1,6 @@
 import { markerAt } from '@sunny/terraces';
 import type { GeoJSONSource } from 'maplibre-gl';
 import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
-
 import { useStrings } from '../../contexts/LanguageContext';
 import { GLIDE_MS } from './cameraLimits';
 import { MapCredits } from './MapCredits';
@@ -25,11 +24,8 @@ export function TerraceMap(props: TerraceMapProps) {
   const { label } = useStrings().map;
   const style = useMapStyle();
   const container = useRef<HTMLDivElement>(null);
-  const loaded = useMap(
-    container,
-    useMemo(() => pinStyle(style), [style]),
-    { ...props, isInteractive: true },
-  );
+  const pins = useMemo(() => pinStyle(style), [style]);
+  const loaded = useMap(container, pins, { ...props, isInteractive: true });
   const map = loaded?.map;
   const { layout, looks, follow } = useMarkers(props, MAPLIBRE_LIMITS);
   const highlights = useHighlights(props);

@@ -1,11 +1,10 @@
-import { daySpan, MINUTE_MS, type DateKey } from '@sunny/sun';
+import { daySpan, HOUR_MS, type DateKey } from '@sunny/sun';
 import { hourAt, type Forecast } from '@sunny/weather';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { stretchOf } from '../../components/DayStrip/stretchOf';
 import { useTheme } from '../../contexts/ThemeContext';
 
-const HOUR_MS = 60 * MINUTE_MS;
 /** A full cover still lets the colour underneath show. */
 const FULL_OPACITY = 0.9;
 

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { formatTime } from '@sunny/sun';
+import { comingSun, formatTime } from '@sunny/sun';
 import {
   DEFAULT_FILTERS,
   findNearby,
@@ -16,7 +16,6 @@ import { useStrings } from '../../contexts/LanguageContext';
 import { useMoment } from '../../hooks/useMoment';
 import { describeDoubts } from '../../i18n/describeDoubts';
 import { joinFacts } from '../../i18n/joinFacts';
-import { comingSun } from './comingSun';
 
 /** Less sun than this is not worth the walk. The user's own filters are out of sight here, so they do not apply. */
 const WORTH_THE_WALK: Filters = { ...DEFAULT_FILTERS, minStayMinutes: 30 };

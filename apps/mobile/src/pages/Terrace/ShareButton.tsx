@@ -1,4 +1,4 @@
-import { sunIntervals } from '@sunny/sun';
+import { comingSun, sunIntervals } from '@sunny/sun';
 import type { Terrace } from '@sunny/terraces';
 import { IconButton } from '../../components/IconButton';
 import { useStrings } from '../../contexts/LanguageContext';
@@ -6,7 +6,6 @@ import { useShowToast } from '../../contexts/ToastContext';
 import { useMoment } from '../../hooks/useMoment';
 import { formatSpan } from '../../i18n/formatSpan';
 import { shareText } from '../../services/share';
-import { comingSun } from './comingSun';
 
 export function ShareButton({ terrace }: { terrace: Terrace }) {
   const { terrace: words } = useStrings();

@@ -1,4 +1,4 @@
-import { formatTime, stateUntil, sunStateAt } from '@sunny/sun';
+import { comingSun, formatTime, stateUntil, sunStateAt } from '@sunny/sun';
 import type { Terrace } from '@sunny/terraces';
 import type { Forecast } from '@sunny/weather';
 import { StyleSheet } from 'react-native';
@@ -12,7 +12,6 @@ import { describeSky } from '../../i18n/describeWeather';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../store/hooks';
 import { space } from '../../theme/tokens';
-import { comingSun } from './comingSun';
 
 const LOOKS = {
   sunny: { icon: 'sun', ground: 'sunWash', tone: 'text' },

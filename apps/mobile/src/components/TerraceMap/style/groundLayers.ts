@@ -26,7 +26,7 @@ function byRoute<Value extends string | number>(
 }
 
 /**
- * Land, water, roads and buildings, from tiles in the OpenMapTiles schema.  The layers are few,
+ * Land, water, roads and buildings, from tiles in the OpenMapTiles schema. The layers are few,
  * because on Android each step of the slider draws them all again.
  */
 export function groundLayers(palette: MapPalette): LayerSpecification[] {

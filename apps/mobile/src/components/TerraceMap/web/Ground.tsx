@@ -1,11 +1,9 @@
 import type { Map, StyleSpecification } from 'maplibre-gl';
 import { memo, useEffect, useRef, useState } from 'react';
+import { placeOf } from './placeOf';
 import { useMap } from './useMap';
 
-const cameraOf = (map: Map) => {
-  const { lat, lng } = map.getCenter();
-  return { center: { lat, lon: lng }, zoom: map.getZoom() };
-};
+const cameraOf = (map: Map) => ({ center: placeOf(map.getCenter()), zoom: map.getZoom() });
 
 /**
  * Streets, water and names, on a map of their own that follows the one with the pins. MapLibre

@@ -3,6 +3,7 @@ import type { Bbox } from '@sunny/terraces';
 import type { Map, MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { MapView } from '../../../types/view';
+import { placeOf } from './placeOf';
 
 interface Handlers {
   onMove(bounds: Bbox, zoom: number): void;
@@ -10,8 +11,6 @@ interface Handlers {
   onPress(place: LatLon, zoom: number): void;
   isPressable(place: LatLon, zoom: number): boolean;
 }
-
-const placeOf = ({ lat, lng }: { lat: number; lng: number }): LatLon => ({ lat, lon: lng });
 
 function viewOf(map: Map): MapView {
   const box = map.getBounds();
