@@ -19,7 +19,6 @@ export {
   daylight,
   intervalsWhere,
   nextSun,
-  shadeIntervals,
   sunIntervals,
   type SunInterval,
 } from './intervals';

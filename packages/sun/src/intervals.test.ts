@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { daylight, formatTime, instantOf, nextSun, shadeIntervals, stateUntil } from '.';
+import { daylight, formatTime, instantOf, intervalsWhere, nextSun, stateUntil } from '.';
 import { SAMPLE_MS, sunIntervals, sunPosition, sunStateAt, wallClock } from '.';
 
 const DAM = { lat: 52.3731, lon: 4.8897 };
@@ -33,10 +33,8 @@ describe('a window to the south in a wall all around', () => {
   });
 
   test('is in shade from sunrise and until sunset, and not at night', () => {
-    expect(spell(shadeIntervals(southWindow(20), MIDSUMMER))).toEqual([
-      '05:25–12:40',
-      '14:40–22:05',
-    ]);
+    const shade = intervalsWhere(MIDSUMMER, (ms) => sunStateAt(southWindow(20), ms) === 'shade');
+    expect(spell(shade)).toEqual(['05:25–12:40', '14:40–22:05']);
   });
 
   test('judges a moment at its sample, and excludes the end', () => {

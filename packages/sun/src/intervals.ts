@@ -33,11 +33,6 @@ export function sunIntervals(site: Site, date: DateKey): SunInterval[] {
   return intervalsWhere(date, (sampleMs) => sunStateAt(site, sampleMs) === 'sunny');
 }
 
-/** Shade in daylight: the night is not part of it. */
-export function shadeIntervals(site: Site, date: DateKey): SunInterval[] {
-  return intervalsWhere(date, (sampleMs) => sunStateAt(site, sampleMs) === 'shade');
-}
-
 /** From that date's sunrise to its sunset, in whole samples. Empty in a polar night. */
 export function daylight(place: LatLon, date: DateKey): SunInterval {
   const [first] = intervalsWhere(date, (sampleMs) => isSunUp(place, sampleMs));

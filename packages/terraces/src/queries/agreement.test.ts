@@ -4,8 +4,8 @@ import {
   floorToSample,
   HORIZON_BINS,
   instantOf,
+  intervalsWhere,
   SAMPLE_MS,
-  shadeIntervals,
 } from '@sunny/sun';
 import { stateUntil, sunIntervals, sunPosition, sunStateAt, wallClock } from '@sunny/sun';
 import fc from 'fast-check';
@@ -39,6 +39,9 @@ function bruteForce(terraces, from, atMs, filters) {
     .filter(({ untilMs }) => untilMs - floorToSample(atMs) >= filters.minStayMinutes * 60_000)
     .sort((a, b) => a.distanceM - b.distanceM || (a.terrace.id < b.terrace.id ? -1 : 1));
 }
+
+const shadeIntervals = (terrace, date) =>
+  intervalsWhere(date, (sampleMs) => sunStateAt(terrace, sampleMs) === 'shade');
 
 test('pin, Nearby, intervals and "until" agree for any terrace, moment and device zone', () => {
   const seen = new Set();
