@@ -1,5 +1,6 @@
 // For the benchmarks and the fitting of weights. The builder itself needs only index.ts.
 export { RayFan } from './casting/RayFan';
 export { SkylineCaster } from './casting/SkylineCaster';
-export { seatTraits } from './seating/seatTraits';
+export { SeatModel, type SeatWeights } from './seating/SeatModel';
+export { seatTraits, traitRows } from './seating/seatTraits';
 export { Surroundings } from './seating/Surroundings';

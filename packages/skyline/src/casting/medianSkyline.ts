@@ -1,3 +1,4 @@
+import quickselect from 'quickselect';
 import { RADIANS_PER_DEGREE } from '../geometry/LocalFrame';
 import type { Scene } from '../Scene';
 import type { Seat } from '../seating/seat';
@@ -16,7 +17,7 @@ export function medianSkyline(
 ): Float64Array {
   const caster = new SkylineCaster(scene, fan);
   const total = seats.reduce((sum, seat) => sum + seat.weight, 0);
-  const slopesByRay = new Float32Array(fan.count * total);
+  const slopesByRay = new Array<number>(fan.count * total).fill(0);
   let column = 0;
   for (const seat of seats) {
     const { slopes } = caster.cast(seat, groundM);
@@ -25,7 +26,9 @@ export function medianSkyline(
     }
   }
   return Float64Array.from({ length: fan.count }, (_, ray) => {
-    const slopes = slopesByRay.subarray(ray * total, (ray + 1) * total).sort();
-    return Math.atan(slopes[(total - 1) >> 1]!) / RADIANS_PER_DEGREE;
+    const first = ray * total;
+    const middle = first + ((total - 1) >> 1);
+    quickselect(slopesByRay, middle, first, first + total - 1);
+    return Math.atan(slopesByRay[middle]!) / RADIANS_PER_DEGREE;
   });
 }

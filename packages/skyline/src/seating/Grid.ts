@@ -1,50 +1,70 @@
-import type { Outline } from '../geometry/Outline';
+import { Outline } from '../geometry/Outline';
 
 /** Cells from the middle to the edge. */
 export const REACH = 34;
 export const SIDE = 2 * REACH + 1;
 export const CELLS = SIDE * SIDE;
 
-/** A square of cells around the origin of a local frame, in rows from the south. */
-export class Grid {
-  readonly reachM: number;
+const turned = new Outline();
 
-  constructor(readonly cellM: number) {
-    this.reachM = REACH * cellM;
+/**
+ * A square of cells around the origin of a local frame. Its rows run from west to east, turned
+ * anticlockwise by `turnRad`. Every x and y is the frame's.
+ */
+export class Grid {
+  /** How far the square reaches along the frame's axes. */
+  readonly reachM: number;
+  private readonly cos: number;
+  private readonly sin: number;
+
+  constructor(
+    readonly cellM: number,
+    turnRad: number,
+  ) {
+    this.cos = Math.cos(turnRad);
+    this.sin = Math.sin(turnRad);
+    this.reachM = REACH * cellM * (Math.abs(this.cos) + Math.abs(this.sin));
   }
 
   xOf(cell: number): number {
-    return ((cell % SIDE) - REACH) * this.cellM;
+    return (columnOf(cell) * this.cos - rowOf(cell) * this.sin) * this.cellM;
   }
 
   yOf(cell: number): number {
-    return (((cell / SIDE) | 0) - REACH) * this.cellM;
+    return (columnOf(cell) * this.sin + rowOf(cell) * this.cos) * this.cellM;
   }
 
   /** Metres from the origin to a cell's centre. */
   distanceOf(cell: number): number {
-    return Math.sqrt(this.xOf(cell) ** 2 + this.yOf(cell) ** 2);
+    return Math.sqrt(columnOf(cell) ** 2 + rowOf(cell) ** 2) * this.cellM;
   }
 
   /** -1 outside the grid. */
   cellAt(x: number, y: number): number {
-    const column = Math.floor(x / this.cellM + REACH + 0.5);
-    const row = Math.floor(y / this.cellM + REACH + 0.5);
+    const column = Math.floor(this.columnAt(x, y) + 0.5);
+    const row = Math.floor(this.rowAt(x, y) + 0.5);
     return column < 0 || column >= SIDE || row < 0 || row >= SIDE ? -1 : row * SIDE + column;
   }
 
   /** Sets the cells whose centre lies inside an area. */
-  fill(cells: Uint8Array, area: Outline, value: number): void {
-    let [southM, northM] = [Infinity, -Infinity];
-    for (let i = 1; i < area.length; i += 4) {
-      southM = Math.min(southM, area.edges[i]!);
-      northM = Math.max(northM, area.edges[i]!);
+  fill(cells: Uint8Array, { edges, length }: Outline, value: number): void {
+    let [lowest, highest] = [Infinity, -Infinity];
+    turned.length = 0;
+    for (let i = 0; i < length; i += 4) {
+      const from = this.rowAt(edges[i]!, edges[i + 1]!);
+      const to = this.rowAt(edges[i + 2]!, edges[i + 3]!);
+      // A lake has thousands of edges, and few of them cross a row.
+      if (Math.max(from, to) < 0 || Math.min(from, to) >= SIDE) continue;
+      const fromColumn = this.columnAt(edges[i]!, edges[i + 1]!);
+      turned.addEdge(fromColumn, from, this.columnAt(edges[i + 2]!, edges[i + 3]!), to);
+      lowest = Math.min(lowest, from, to);
+      highest = Math.max(highest, from, to);
     }
-    for (let row = this.firstFrom(southM); row < this.firstFrom(northM); row++) {
-      const crossings = area.crossingsAt((row - REACH) * this.cellM);
+    for (let row = firstFrom(lowest); row < firstFrom(highest); row++) {
+      const crossings = turned.crossingsAt(row);
       for (let i = 1; i < crossings.length; i += 2) {
-        const end = row * SIDE + this.firstFrom(crossings[i]!);
-        for (let cell = row * SIDE + this.firstFrom(crossings[i - 1]!); cell < end; cell++) {
+        const end = row * SIDE + firstFrom(crossings[i]!);
+        for (let cell = row * SIDE + firstFrom(crossings[i - 1]!); cell < end; cell++) {
           cells[cell] = value;
         }
       }
@@ -56,6 +76,7 @@ export class Grid {
     { edges, length }: Outline,
     visit: (x: number, y: number, dx: number, dy: number, stepM: number) => void,
   ) {
+    const cornerM = 1.5 * REACH * this.cellM;
     for (let i = 0; i < length; i += 4) {
       const [ax, ay] = [edges[i]!, edges[i + 1]!];
       const lengthM = Math.sqrt((edges[i + 2]! - ax) ** 2 + (edges[i + 3]! - ay) ** 2);
@@ -63,15 +84,25 @@ export class Grid {
       const stepM = lengthM / Math.ceil((2 * lengthM) / this.cellM);
       // Only the stretch nearest the origin can touch the grid.
       const nearestM = -(ax * dx + ay * dy);
-      const endM = Math.min(lengthM, nearestM + 1.5 * this.reachM);
-      for (let atM = Math.max(stepM / 2, nearestM - 1.5 * this.reachM); atM < endM; atM += stepM) {
+      const endM = Math.min(lengthM, nearestM + cornerM);
+      for (let atM = Math.max(stepM / 2, nearestM - cornerM); atM < endM; atM += stepM) {
         visit(ax + atM * dx, ay + atM * dy, dx, dy, stepM);
       }
     }
   }
 
-  /** The first row or column whose centre is at or past a coordinate. */
-  private firstFrom(metres: number): number {
-    return Math.max(0, Math.min(SIDE, Math.ceil(metres / this.cellM) + REACH));
+  private columnAt(x: number, y: number): number {
+    return (x * this.cos + y * this.sin) / this.cellM + REACH;
+  }
+
+  private rowAt(x: number, y: number): number {
+    return (y * this.cos - x * this.sin) / this.cellM + REACH;
   }
 }
+
+/** A cell's column and row, counted from the middle. */
+const columnOf = (cell: number) => (cell % SIDE) - REACH;
+const rowOf = (cell: number) => ((cell / SIDE) | 0) - REACH;
+
+/** The first row or column whose centre is at or past a place between them. */
+const firstFrom = (place: number) => Math.max(0, Math.min(SIDE, Math.ceil(place)));

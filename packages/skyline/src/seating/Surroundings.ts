@@ -24,13 +24,13 @@ export class Surroundings {
   /** Outdoors, on land and not in a light well. */
   readonly seatCells: number[] = [];
 
-  static of(scene: Scene, address: LatLon): Surroundings {
+  static of(scene: Scene, address: LatLon, turnRad: number): Surroundings {
     const frame = new LocalFrame(address);
     const [finest = 1, ...coarser] = CELL_SIZES_M;
-    let around = new Surroundings(scene, frame, new Grid(finest));
+    let around = new Surroundings(scene, frame, new Grid(finest, turnRad));
     for (const cellM of coarser) {
       if (around.seatCells.length >= ENOUGH_CELLS) break;
-      around = new Surroundings(scene, frame, new Grid(cellM));
+      around = new Surroundings(scene, frame, new Grid(cellM, turnRad));
     }
     return around;
   }

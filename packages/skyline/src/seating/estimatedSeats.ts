@@ -2,11 +2,15 @@ import type { LatLon } from '@sunny/sun';
 import type { Scene } from '../Scene';
 import { CELLS, SIDE } from './Grid';
 import type { Seat } from './seat';
-import { seatTraits, type SeatTrait } from './seatTraits';
-import { SEAT_WEIGHTS } from './seatWeights';
+import { SeatModel } from './SeatModel';
+import { traitRows } from './seatTraits';
+import seatWeights from './seatWeights.json';
 import { Surroundings } from './Surroundings';
 
 const SEAT_COUNT = 95;
+/** How cells happen to fall on walls and gaps sways a guess, so two grids share the seats. */
+const TURNS_RAD = [0, Math.PI / 4];
+const MODEL = new SeatModel(seatWeights);
 
 /** Each cell's place on a Z-shaped curve, on which cells that are close mostly stay close. */
 const CURVE_RANKS = Uint16Array.from({ length: CELLS }, (_, cell) => {
@@ -15,30 +19,24 @@ const CURVE_RANKS = Uint16Array.from({ length: CELLS }, (_, cell) => {
 });
 
 /** Seats around an address, as dense as the terrace is likely there; none without open land. */
-export function estimatedSeats(scene: Scene, address: LatLon): Seat[] {
-  const around = Surroundings.of(scene, address);
-  const { frame, grid } = around;
-  const cells = around.seatCells.toSorted((a, b) => CURVE_RANKS[a]! - CURVE_RANKS[b]!);
-  const odds = oddsOf(around, cells);
-  const oddsPerSeat = odds.reduce((sum, value) => sum + value, 0) / SEAT_COUNT;
+export function estimatedSeats(scene: Scene, address: LatLon, model = MODEL): Seat[] {
+  const plans = TURNS_RAD.map((turnRad) => Surroundings.of(scene, address, turnRad)).filter(
+    ({ seatCells }) => seatCells.length > 0,
+  );
 
-  // A seat at every equal step of odds along the curve spreads them evenly, with no randomness.
+  // A seat at every equal step of chance along the curve spreads them evenly, with no randomness.
   const seats: Seat[] = [];
   let owed = 0.5;
-  cells.forEach((cell, i) => {
-    owed += odds[i]! / oddsPerSeat;
-    const weight = Math.floor(owed);
-    owed -= weight;
-    if (weight > 0) seats.push({ ...frame.placeAt(grid.xOf(cell), grid.yOf(cell)), weight });
-  });
-  return seats;
-}
-
-function oddsOf(around: Surroundings, cells: number[]): Float64Array {
-  const scores = new Float64Array(cells.length);
-  for (const [name, trait] of Object.entries(seatTraits(around))) {
-    const weight = SEAT_WEIGHTS[name as SeatTrait];
-    for (let i = 0; i < cells.length; i++) scores[i]! += weight * trait(cells[i]!);
+  for (const around of plans) {
+    const { frame, grid } = around;
+    const cells = around.seatCells.toSorted((a, b) => CURVE_RANKS[a]! - CURVE_RANKS[b]!);
+    const chances = model.chances(traitRows(around, cells, model.traits));
+    cells.forEach((cell, i) => {
+      owed += (chances[i]! * SEAT_COUNT) / plans.length;
+      const weight = Math.floor(owed);
+      owed -= weight;
+      if (weight > 0) seats.push({ ...frame.placeAt(grid.xOf(cell), grid.yOf(cell)), weight });
+    });
   }
-  return scores.map(Math.exp);
+  return seats;
 }

@@ -1,9 +1,11 @@
 import { distanceField } from './distanceField';
 import { BUILDING, OTHER_BUILDING, OWN_BUILDING, STREET, WATER } from './drawPlan';
+import { CELLS, type Grid } from './Grid';
 import { openness } from './openness';
 import type { Surroundings } from './Surroundings';
 
 const IN_FRONT = 128;
+const NEIGHBOURHOOD_M = 25;
 
 /** 1 at no distance, falling off gently. */
 const near = (distanceM: number, scaleM: number) => Math.exp(-distanceM / scaleM);
@@ -12,13 +14,12 @@ const upon = (distanceM: number, halfWidthM: number) =>
   distanceM > 3 * halfWidthM ? 0 : Math.exp(-((distanceM / halfWidthM) ** 2));
 const log = (distanceM: number) => Math.log(1 + distanceM);
 
-export type SeatTrait = keyof ReturnType<typeof seatTraits>;
-
 /** What can be told from a map about a cell, that bears on whether the terrace is there. */
 export function seatTraits({ grid, plan, spaceAt, frontage }: Surroundings) {
   const walls = distanceField(grid, plan, BUILDING);
   const wallM = walls.metres;
-  const ownWallM = distanceField(grid, plan, OWN_BUILDING).metres;
+  const ownWalls = distanceField(grid, plan, OWN_BUILDING);
+  const ownWallM = ownWalls.metres;
   const walkM = distanceField(grid, plan, OWN_BUILDING, OTHER_BUILDING | WATER).metres;
   const waterM = distanceField(grid, plan, WATER).metres;
   const mainRoadM = distanceField(grid, plan, STREET.main, BUILDING).metres;
@@ -44,6 +45,16 @@ export function seatTraits({ grid, plan, spaceAt, frontage }: Surroundings) {
     if (wall < 0) return 0;
     return ((grid[axis](wall) - grid[axis](cell)) / wallM[cell]!) * near(wallM[cell]!, 3);
   };
+  /** The same for the venue's own building at any distance, or for the address where it has none. */
+  const ownSide = (cell: number, axis: 'xOf' | 'yOf') => {
+    const wall = ownWalls.nearest[cell]!;
+    return wall < 0
+      ? -grid[axis](cell) / Math.max(1, grid.distanceOf(cell))
+      : (grid[axis](wall) - grid[axis](cell)) / ownWallM[cell]!;
+  };
+  const { ownM2, neighboursShare } = builtAround(grid, plan);
+  const standsAlone = Math.exp(-8 * neighboursShare);
+  const buildingSize = Math.log(20 + ownM2);
 
   return {
     farFromAddress: (cell: number) => grid.distanceOf(cell) / 10,
@@ -70,5 +81,33 @@ export function seatTraits({ grid, plan, spaceAt, frontage }: Surroundings) {
     nearLocalRoad: (cell: number) => near(localRoadM[cell]!, 8),
     southOfWall: (cell: number) => wallFacing(cell, 'yOf'),
     westOfWall: (cell: number) => wallFacing(cell, 'xOf'),
+    southOfVenue: (cell: number) => ownSide(cell, 'yOf'),
+    westOfVenue: (cell: number) => ownSide(cell, 'xOf'),
+    // These are the same for every cell. They change what the other traits mean.
+    standsAlone: () => standsAlone,
+    buildingSize: () => buildingSize,
   };
+}
+
+/** The venue's footprint, and the share of the ground near its address that neighbours cover. */
+function builtAround(grid: Grid, plan: Uint8Array) {
+  let [own, nearby, neighbours] = [0, 0, 0];
+  for (let cell = 0; cell < CELLS; cell++) {
+    if (plan[cell]! & OWN_BUILDING) own++;
+    if (grid.distanceOf(cell) >= NEIGHBOURHOOD_M) continue;
+    nearby++;
+    if (plan[cell]! & OTHER_BUILDING) neighbours++;
+  }
+  return { ownM2: own * grid.cellM ** 2, neighboursShare: neighbours / nearby };
+}
+
+/** The named traits of some cells, a row for each cell. */
+export function traitRows(around: Surroundings, cells: number[], names: string[]): Float64Array {
+  const traits: Record<string, (cell: number) => number> = seatTraits(around);
+  const rows = new Float64Array(cells.length * names.length);
+  names.forEach((name, column) => {
+    const trait = traits[name]!;
+    for (let i = 0; i < cells.length; i++) rows[i * names.length + column] = trait(cells[i]!);
+  });
+  return rows;
 }
