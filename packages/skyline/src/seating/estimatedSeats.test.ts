@@ -65,6 +65,11 @@ describe('estimated seats', () => {
     expect(shareOf(seats, (seat) => isIn([-16, -15, 16, 15], seat))).toBeGreaterThan(0.7);
   });
 
+  it('lean to the sunny side of a house that stands alone', () => {
+    const seats = estimatedSeats(townOf({ buildings: [block([-6, -6, 6, 6], 7)] }), at(0, 0));
+    expect(shareOf(seats, ({ x, y }) => x + y < 0)).toBeGreaterThan(0.55);
+  });
+
   it('stay around a pavilion that is not on the map', () => {
     const scene = townOf({ buildings: [block([25, -10, 40, 10], 7)] });
     const { x, y } = metresOf(surveyTerrace(scene, at(0, 0)));

@@ -1,6 +1,6 @@
 import type { LatLon } from '@sunny/sun';
 import type { Scene } from '../Scene';
-import { CELLS, SIDE } from './Grid';
+import { sampleCells, standsFor } from './sampleCells';
 import type { Seat } from './seat';
 import { SeatModel } from './SeatModel';
 import { traitRows } from './seatTraits';
@@ -12,27 +12,23 @@ const SEAT_COUNT = 95;
 const TURNS_RAD = [0, Math.PI / 4];
 const MODEL = new SeatModel(seatWeights);
 
-/** Each cell's place on a Z-shaped curve, on which cells that are close mostly stay close. */
-const CURVE_RANKS = Uint16Array.from({ length: CELLS }, (_, cell) => {
-  const spread = (value: number) => parseInt(value.toString(2), 4);
-  return spread(cell % SIDE) + 2 * spread(Math.floor(cell / SIDE));
-});
-
 /** Seats around an address, as dense as the terrace is likely there; none without open land. */
-export function estimatedSeats(scene: Scene, address: LatLon, model = MODEL): Seat[] {
-  const plans = TURNS_RAD.map((turnRad) => Surroundings.of(scene, address, turnRad)).filter(
-    ({ seatCells }) => seatCells.length > 0,
-  );
+export function estimatedSeats(scene: Scene, address: LatLon): Seat[] {
+  const plans = TURNS_RAD.map((turnRad) => {
+    const around = Surroundings.of(scene, address, turnRad);
+    return { around, cells: sampleCells(around.seatCells) };
+  }).filter(({ cells }) => cells.length > 0);
 
-  // A seat at every equal step of chance along the curve spreads them evenly, with no randomness.
+  // A seat at every equal step of odds along the cells spreads them evenly, with no randomness.
   const seats: Seat[] = [];
   let owed = 0.5;
-  for (const around of plans) {
+  for (const { around, cells } of plans) {
     const { frame, grid } = around;
-    const cells = around.seatCells.toSorted((a, b) => CURVE_RANKS[a]! - CURVE_RANKS[b]!);
-    const chances = model.chances(traitRows(around, cells, model.traits));
+    const chances = MODEL.chances(traitRows(around, cells, MODEL.traits));
+    const odds = chances.map((chance, i) => chance * standsFor(cells[i]!));
+    const oddsPerSeat = (odds.reduce((sum, value) => sum + value, 0) * plans.length) / SEAT_COUNT;
     cells.forEach((cell, i) => {
-      owed += (chances[i]! * SEAT_COUNT) / plans.length;
+      owed += odds[i]! / oddsPerSeat;
       const weight = Math.floor(owed);
       owed -= weight;
       if (weight > 0) seats.push({ ...frame.placeAt(grid.xOf(cell), grid.yOf(cell)), weight });
