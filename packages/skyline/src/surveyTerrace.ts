@@ -23,8 +23,8 @@ export type Survey =
   | { dropped: 'noOutdoorSpace' };
 
 const FINE_FAN = new RayFan(720);
-/** Guessed seats blur every edge by more than a degree anyway. */
-const COARSE_FAN = new RayFan(360);
+/** Guessed seats blur every edge by degrees anyway. */
+const COARSE_FAN = new RayFan(216);
 
 /** Where a venue's guests sit, and the horizon above which at least half of them have sun. */
 export function surveyTerrace(scene: Scene, venue: SurveyRequest): Survey {
