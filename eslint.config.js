@@ -53,6 +53,7 @@ export default defineConfig(
   globalIgnores([
     '**/dist/',
     '**/.expo/',
+    '**/{test-results,playwright-report}/',
     '.data/',
     'apps/mobile/{generated,ios,android}/',
     'apps/mobile/targets/widget/assets/',
