@@ -101,8 +101,8 @@ export class Grid {
 }
 
 /** A cell's column and row, counted from the middle. */
-const columnOf = (cell: number) => (cell % SIDE) - REACH;
-const rowOf = (cell: number) => ((cell / SIDE) | 0) - REACH;
+export const columnOf = (cell: number) => (cell % SIDE) - REACH;
+export const rowOf = (cell: number) => ((cell / SIDE) | 0) - REACH;
 
 /** The first row or column whose centre is at or past a place between them. */
 const firstFrom = (place: number) => Math.max(0, Math.min(SIDE, Math.ceil(place)));

@@ -1,12 +1,12 @@
-import { CELLS, REACH, SIDE } from './Grid';
+import { CELLS, columnOf, rowOf, SIDE } from './Grid';
 
 /** In cells from the address. Few seats are far away, and the ground there is most of the work. */
 const HALF_FROM = 8;
 const QUARTER_FROM = 16;
 
 const STANDS_FOR = Uint8Array.from({ length: CELLS }, (_, cell) => {
-  const [column, row] = [cell % SIDE, Math.floor(cell / SIDE)];
-  const distance = Math.hypot(column - REACH, row - REACH);
+  const [column, row] = [columnOf(cell), rowOf(cell)];
+  const distance = Math.hypot(column, row);
   if (distance < HALF_FROM) return 1;
   if (distance < QUARTER_FROM) return (column + row) % 2 === 0 ? 2 : 0;
   return column % 2 === 0 && row % 2 === 0 ? 4 : 0;

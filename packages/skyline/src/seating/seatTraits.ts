@@ -1,8 +1,10 @@
-import { distanceField } from './distanceField';
+import { distanceField, type DistanceField } from './distanceField';
 import { BUILDING, OTHER_BUILDING, OWN_BUILDING, STREET, WATER } from './drawPlan';
 import { CELLS, type Grid } from './Grid';
 import { openness } from './openness';
 import type { Surroundings } from './Surroundings';
+
+type Axis = 'xOf' | 'yOf';
 
 const IN_FRONT = 128;
 const NEIGHBOURHOOD_M = 25;
@@ -39,19 +41,16 @@ export function seatTraits({ grid, plan, spaceAt, frontage }: Surroundings) {
       : frontage.views[frontage.viewByCell[aside.nearest[cell]!]!];
   const depthM = (cell: number) =>
     aside.nearest[cell]! < 0 ? Infinity : frontage.depthsM[aside.nearest[cell]!]!;
-  /** How squarely a wall close by has this cell on its side towards the negative end of an axis. */
-  const wallFacing = (cell: number, axis: 'xOf' | 'yOf') => {
-    const wall = walls.nearest[cell]!;
-    if (wall < 0) return 0;
-    return ((grid[axis](wall) - grid[axis](cell)) / wallM[cell]!) * near(wallM[cell]!, 3);
-  };
-  /** The same for the venue's own building at any distance, or for the address where it has none. */
-  const ownSide = (cell: number, axis: 'xOf' | 'yOf') => {
-    const wall = ownWalls.nearest[cell]!;
-    return wall < 0
+  /** How squarely the nearest wall has this cell on its side towards the negative end of an axis. */
+  const facing = ({ nearest, metres }: DistanceField, cell: number, axis: Axis) =>
+    (grid[axis](nearest[cell]!) - grid[axis](cell)) / metres[cell]!;
+  const wallFacing = (cell: number, axis: Axis) =>
+    walls.nearest[cell]! < 0 ? 0 : facing(walls, cell, axis) * near(wallM[cell]!, 3);
+  /** A venue without a building faces the cell from its address. */
+  const ownSide = (cell: number, axis: Axis) =>
+    ownWalls.nearest[cell]! < 0
       ? -grid[axis](cell) / Math.max(1, grid.distanceOf(cell))
-      : (grid[axis](wall) - grid[axis](cell)) / ownWallM[cell]!;
-  };
+      : facing(ownWalls, cell, axis);
   const { ownM2, neighboursShare } = builtAround(grid, plan);
   const standsAlone = Math.exp(-8 * neighboursShare);
   const buildingSize = Math.log(20 + ownM2);
